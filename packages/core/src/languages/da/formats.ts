@@ -1,0 +1,3 @@
+import type { FormatText } from '../schema/formats';
+
+export const formats: FormatText = {};

@@ -1,0 +1,3 @@
+import type { FigureLexicon } from '../schema/figures';
+
+export const figures: FigureLexicon = {};

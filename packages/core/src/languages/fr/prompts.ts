@@ -1,0 +1,3 @@
+import type { PromptText } from '../schema/prompts';
+
+export const prompts: PromptText = {};

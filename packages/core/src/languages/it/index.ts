@@ -1,0 +1,19 @@
+import type { LanguagePack } from '../schema/languagePack';
+import { advice } from './advice';
+import { cues } from './cues';
+import { exportLabels } from './exportLabels';
+import { figures } from './figures';
+import { formats } from './formats';
+import { prompts } from './prompts';
+
+export const it: LanguagePack = {
+  englishName: 'Italian',
+  nativeName: 'Italiano',
+  locale: 'it-IT',
+  advice,
+  cues,
+  exportLabels,
+  figures,
+  formats,
+  prompts,
+};

@@ -1,0 +1,3 @@
+import type { CueLexicon } from '../schema/cues';
+
+export const cues: CueLexicon = {};

@@ -1,0 +1,3 @@
+import type { ExportLabels } from '../schema/exportLabels';
+
+export const exportLabels: ExportLabels = {};

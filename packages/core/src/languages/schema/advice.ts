@@ -1,0 +1,1 @@
+export type AdviceText = Record<string, never>;

@@ -1,0 +1,1 @@
+export type CueLexicon = Record<string, never>;

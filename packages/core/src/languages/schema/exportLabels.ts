@@ -1,0 +1,1 @@
+export type ExportLabels = Record<string, never>;

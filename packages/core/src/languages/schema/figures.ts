@@ -1,0 +1,1 @@
+export type FigureLexicon = Record<string, never>;

@@ -1,0 +1,1 @@
+export type FormatText = Record<string, never>;

@@ -1,0 +1,1 @@
+export type PromptText = Record<string, never>;

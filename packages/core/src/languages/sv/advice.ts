@@ -1,0 +1,3 @@
+import type { AdviceText } from '../schema/advice';
+
+export const advice: AdviceText = {};

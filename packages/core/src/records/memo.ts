@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import { LanguageSchema } from './language';
+import { IdSchema, MonthSchema, TimestampSchema } from './primitives';
+
+export const MemoSchema = v.object({
+  id: IdSchema,
+  title: v.string(),
+  /** The library card's preview, stored so that Home needs no versions. */
+  excerpt: v.string(),
+  formatKind: v.picklist(['builtin', 'custom']),
+  /** A built-in format's key, or a custom template's id. */
+  formatKey: v.string(),
+  /** The name, headings and hints are snapshots, so a memo outlives its template. */
+  formatName: v.string(),
+  headingsSnapshot: v.array(v.string()),
+  /** Parallel to `headingsSnapshot`; an empty string where a heading has no hint. */
+  hintsSnapshot: v.array(v.string()),
+  language: LanguageSchema,
+  notes: v.string(),
+  status: v.picklist(['draft', 'generated', 'edited']),
+  currentVersionId: v.nullable(IdSchema),
+  countedMonth: v.nullable(MonthSchema),
+  createdAt: TimestampSchema,
+  updatedAt: TimestampSchema,
+});
+export type Memo = v.InferOutput<typeof MemoSchema>;

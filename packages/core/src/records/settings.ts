@@ -1,0 +1,13 @@
+import * as v from 'valibot';
+import { LanguageSchema } from './language';
+
+export const SettingsSchema = v.object({
+  ownEmail: v.nullable(v.string()),
+  /** Prefills "From" on a PDF. */
+  ownName: v.nullable(v.string()),
+  defaultLanguage: LanguageSchema,
+  defaultFormatKey: v.string(),
+  appearance: v.picklist(['system', 'light', 'dark']),
+  isAppLockEnabled: v.boolean(),
+});
+export type Settings = v.InferOutput<typeof SettingsSchema>;
