@@ -1,9 +1,6 @@
-export interface PickedFile {
-  name: string;
-  /** Known before reading, so an oversized file is refused without loading it. */
-  byteCount: number;
-  readBytes(): Promise<Uint8Array>;
-}
+import type { SourceFile } from '@preread/core/import';
+
+export type PickedFile = SourceFile;
 
 export interface PdfDocument {
   fileName: string;

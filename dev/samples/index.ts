@@ -1,0 +1,2 @@
+export * from './longNotes';
+export * from './sampleNotes';
