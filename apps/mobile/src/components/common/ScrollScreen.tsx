@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_COLUMN, SPACE } from '@/theme';
+import { Footer } from './Footer';
+
+interface ScrollScreenProps {
+  footer?: ReactNode;
+  gutter?: number;
+  children: ReactNode;
+}
+
+/** A scrolling page that keeps the focused field and the footer above the keyboard. */
+export function ScrollScreen({ footer, gutter = SPACE.md, children }: ScrollScreenProps) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const padding = {
+    paddingHorizontal: gutter,
+    paddingBottom: SPACE.lg + (footer ? 0 : insets.bottom),
+  };
+  return (
+    <View style={styles.screen}>
+      <KeyboardAwareScrollView
+        tabIndex={0}
+        bottomOffset={footerHeight + SPACE.lg}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={[styles.content, padding]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <Footer onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </Footer>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { ...CONTENT_COLUMN, flexGrow: 1, gap: SPACE.md, paddingTop: SPACE.sm },
+});
