@@ -1,0 +1,3 @@
+export * from './describeModelError';
+export * from './generateValidated';
+export * from './writeMemo';
