@@ -6,4 +6,5 @@ export * from './memo';
 export * from './primitives';
 export * from './settings';
 export * from './template';
+export * from './timestamps';
 export * from './version';

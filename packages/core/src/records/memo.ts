@@ -7,6 +7,8 @@ export const MemoSchema = v.object({
   title: v.string(),
   /** The library card's preview, stored so that Home needs no versions. */
   excerpt: v.string(),
+  /** The current version's section bodies, stored so that search needs no versions. */
+  currentText: v.string(),
   formatKind: v.picklist(['builtin', 'custom']),
   /** A built-in format's key, or a custom template's id. */
   formatKey: v.string(),

@@ -11,3 +11,12 @@ export const SettingsSchema = v.object({
   isAppLockEnabled: v.boolean(),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;
+
+export const DEFAULT_SETTINGS = {
+  ownEmail: null,
+  ownName: null,
+  defaultLanguage: 'en',
+  defaultFormatKey: 'board-update',
+  appearance: 'system',
+  isAppLockEnabled: false,
+} as const satisfies Settings;

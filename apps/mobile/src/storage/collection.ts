@@ -1,0 +1,231 @@
+import { CountSchema } from '@preread/core/records';
+import * as v from 'valibot';
+import type { KeyValueStore } from '@/services';
+import { assertValidRecord, getChunkKey, parseJson, type Entry } from './format';
+import { MAX_PAGE_BYTES, splitIntoChunks, splitIntoPages, type SerializedPage } from './paging';
+import { Table, type TableChanges } from './table';
+
+const PageHeaderSchema = v.object({
+  id: CountSchema,
+  recordCount: CountSchema,
+  /** Absent for one chunk, which keeps the root small. */
+  chunkCount: v.optional(CountSchema),
+  /** Tells which pages to read for one parent. A collision only costs an extra read. */
+  parentIdSuffixes: v.optional(v.array(v.string())),
+});
+type PageHeader = v.InferOutput<typeof PageHeaderSchema>;
+
+interface Page<T> {
+  /** Null when the page has changed since it was stored, or is stored inside the root. */
+  header: PageHeader | null;
+  /** Null until the page is read. */
+  records: readonly T[] | null;
+  hasReadFailed?: boolean;
+}
+
+interface CollectionOptions<T> {
+  name: string;
+  schema: v.GenericSchema<unknown, T>;
+  /** Enables `loadByParentIds`. */
+  getParentId?: (record: T) => string;
+}
+
+function getIdSuffix(id: string): string {
+  return id.slice(-8);
+}
+
+/**
+ * An ordered list of records whose pages are read on demand. Changes apply in memory at once and
+ * see loaded records only, so load a record before replacing or removing it.
+ */
+export class Collection<T extends { id: string }> extends Table {
+  private pages: Page<T>[] = [];
+  private nextPageId = 0;
+  private readonly keyValueStore: KeyValueStore;
+  private readonly options: CollectionOptions<T>;
+
+  constructor(keyValueStore: KeyValueStore, options: CollectionOptions<T>) {
+    super(options.name);
+    this.keyValueStore = keyValueStore;
+    this.options = options;
+  }
+
+  /** The loaded records, in the order of their addition. */
+  getRecords(): T[] {
+    return this.pages.flatMap((page) => page.records ?? []);
+  }
+
+  /** Includes records that are not loaded. */
+  countRecords(): number {
+    return this.pages.reduce(
+      (total, page) => total + (page.records?.length ?? page.header?.recordCount ?? 0),
+      0,
+    );
+  }
+
+  /** Replaces loaded records that have the same id, and appends the others. */
+  putRecords(records: readonly T[]): void {
+    for (const record of records) assertValidRecord(this.options.schema, record, this.rootKey);
+    const recordsById = new Map(records.map((record) => [record.id, record]));
+    const loadedIds = new Set(this.getRecords().map((record) => record.id));
+    this.rewritePages(recordsById, (pageRecords) =>
+      pageRecords.map((record) => recordsById.get(record.id) ?? record),
+    );
+    this.appendToLastPage(records.filter((record) => !loadedIds.has(record.id)));
+    this.markDirty();
+  }
+
+  /** As `putRecords`, but moves the records to the end, where `loadLatest` finds them. */
+  putRecordsLast(records: readonly T[]): void {
+    for (const record of records) assertValidRecord(this.options.schema, record, this.rootKey);
+    this.removeFromPages(records.map((record) => record.id));
+    this.appendToLastPage(records);
+    this.markDirty();
+  }
+
+  removeRecords(shouldRemove: (record: T) => boolean): void {
+    const removedRecords = this.getRecords().filter(shouldRemove);
+    if (removedRecords.length === 0) return;
+    this.removeFromPages(removedRecords.map((record) => record.id));
+    this.markDirty();
+  }
+
+  /** Reads pages from the end until they hold `recordCount` records. */
+  loadLatest(recordCount: number): Promise<void> {
+    let remainingCount = recordCount;
+    return this.loadPages((page) => {
+      const isNeeded = remainingCount > 0;
+      remainingCount -= page.header?.recordCount ?? 0;
+      return isNeeded;
+    });
+  }
+
+  loadByParentIds(parentIds: readonly string[]): Promise<void> {
+    const suffixes = new Set(parentIds.map(getIdSuffix));
+    return this.loadPages(
+      (page) => page.header?.parentIdSuffixes?.some((suffix) => suffixes.has(suffix)) ?? false,
+    );
+  }
+
+  loadAll(): Promise<void> {
+    return this.loadPages(() => true);
+  }
+
+  reloadFailedPages(): Promise<void> {
+    return this.loadPages((page) => page.hasReadFailed === true);
+  }
+
+  override isReadable(): boolean {
+    return this.isOpen && !this.pages.some((page) => page.hasReadFailed && !page.records);
+  }
+
+  override getChunkKeys(): string[] {
+    return this.pages.flatMap((page) => (page.header ? this.getPageChunkKeys(page.header) : []));
+  }
+
+  open(rootJson: string | null): void {
+    const root = parseJson(
+      v.union([v.array(this.options.schema), v.object({ pages: v.array(PageHeaderSchema) })]),
+      rootJson ?? '[]',
+    );
+    const storedPages: Page<T>[] = Array.isArray(root)
+      ? [{ header: null, records: root }]
+      : root.pages.map((header) => ({ header, records: null }));
+    // Records added while the root was unreadable stay, after the stored ones.
+    this.pages = [...storedPages, ...this.pages];
+    this.nextPageId = storedPages.reduce((id, page) => Math.max(id, page.header?.id ?? 0), 0) + 1;
+    this.isOpen = true;
+    this.notifyListeners();
+  }
+
+  clear(): void {
+    this.pages = [];
+    this.isOpen = true;
+    this.markDirty();
+  }
+
+  serializeChanges(): TableChanges {
+    const pages = this.pages.flatMap<Page<T> | SerializedPage<T>>((page) =>
+      page.header ? page : splitIntoPages(page.records ?? []),
+    );
+    const [firstPage = { records: [], json: '[]' }] = pages;
+    if (pages.length <= 1 && 'json' in firstPage && firstPage.json.length <= MAX_PAGE_BYTES) {
+      this.pages = [{ header: null, records: firstPage.records }];
+      return { rootJson: firstPage.json, chunks: [] };
+    }
+
+    const chunks: Entry[] = [];
+    this.pages = pages.map((page) => {
+      if (!('json' in page)) return page;
+      const pageChunks = splitIntoChunks(page.json);
+      const header = this.createPageHeader(page.records, pageChunks.length);
+      pageChunks.forEach((chunk, chunkIndex) => {
+        chunks.push([getChunkKey(this.rootKey, header.id, chunkIndex), chunk]);
+      });
+      return { header, records: page.records };
+    });
+    return { rootJson: JSON.stringify({ pages: this.pages.map((page) => page.header) }), chunks };
+  }
+
+  private createPageHeader(records: readonly T[], chunkCount: number): PageHeader {
+    const { getParentId } = this.options;
+    return {
+      id: this.nextPageId++,
+      recordCount: records.length,
+      chunkCount: chunkCount > 1 ? chunkCount : undefined,
+      parentIdSuffixes: getParentId && [...new Set(records.map(getParentId).map(getIdSuffix))],
+    };
+  }
+
+  private getPageChunkKeys({ id, chunkCount = 1 }: PageHeader): string[] {
+    return Array.from({ length: chunkCount }, (_, index) => getChunkKey(this.rootKey, id, index));
+  }
+
+  /** Reads one page at a time, last page first, so the UI thread is free between pages. */
+  private async loadPages(isNeeded: (page: Page<T>) => boolean): Promise<void> {
+    const pages = [...this.pages].reverse().filter((page) => isNeeded(page) && !page.records);
+    for (const page of pages) await this.loadPage(page);
+    if (pages.length > 0) this.notifyListeners();
+  }
+
+  private async loadPage(page: Page<T>): Promise<void> {
+    if (page.records || !page.header) return;
+    try {
+      const chunkKeys = this.getPageChunkKeys(page.header);
+      const chunks = await Promise.all(chunkKeys.map((key) => this.keyValueStore.getItem(key)));
+      if (chunks.includes(null)) throw new Error(`A chunk of "${this.rootKey}" is missing.`);
+      // A concurrent load may have finished first, and its records may have changed since.
+      page.records ??= parseJson(v.array(this.options.schema), chunks.join(''));
+    } catch {
+      page.hasReadFailed = true;
+      this.notifyListeners();
+    }
+  }
+
+  private rewritePages(
+    ids: Pick<ReadonlySet<string>, 'has'>,
+    rewriteRecords: (records: readonly T[]) => T[],
+  ): void {
+    for (const page of this.pages) {
+      if (!page.records?.some((record) => ids.has(record.id))) continue;
+      page.records = rewriteRecords(page.records);
+      page.header = null;
+    }
+  }
+
+  private removeFromPages(recordIds: readonly string[]): void {
+    const ids = new Set(recordIds);
+    this.rewritePages(ids, (records) => records.filter((record) => !ids.has(record.id)));
+  }
+
+  private appendToLastPage(records: readonly T[]): void {
+    if (records.length === 0) return;
+    const lastPage = this.pages.at(-1);
+    if (lastPage?.records) {
+      lastPage.records = [...lastPage.records, ...records];
+      lastPage.header = null;
+    } else {
+      this.pages.push({ header: null, records });
+    }
+  }
+}

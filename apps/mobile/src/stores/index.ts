@@ -1,0 +1,8 @@
+export { createStores, type StoreName, type Stores } from './createStores';
+export type { DataOutcome } from './dataStore';
+export type { PurchaseOutcome, RestoreOutcome } from './entitlementStore';
+export type { TaskOutcome } from './generationState';
+export { selectCurrentVersion, selectMemo, selectVersions } from './libraryState';
+export { getMemoHeadings } from './memoFields';
+export { selectCanUseModel } from './modelStore';
+export type { ToastTone } from './toastStore';

@@ -1,0 +1,3 @@
+export * from './backupFile';
+export * from './mergeBackup';
+export type { Backup, Library } from './schema';

@@ -1,0 +1,77 @@
+import { DEFAULT_SETTINGS, type Memo, type Settings, type Template } from '../records';
+import { foldText } from '../text';
+import { indexById } from './references';
+import type { Backup, Library } from './schema';
+
+const MAX_TEMPLATE_NAME_LENGTH = 40;
+
+function selectNewer<T extends { id: string; updatedAt: string }>(local: T[], restored: T[]): T[] {
+  const localById = indexById(local);
+  return restored.filter(({ id, updatedAt }) => updatedAt > (localById.get(id)?.updatedAt ?? ''));
+}
+
+/** The restored records that match no local record, by id or by `getKey`. */
+function selectAbsent<T extends { id: string }>(
+  local: T[],
+  restored: T[],
+  getKey: (record: T) => string,
+): T[] {
+  const localById = indexById(local);
+  const localKeys = new Set(local.map(getKey));
+  return restored.filter((record) => !localById.has(record.id) && !localKeys.has(getKey(record)));
+}
+
+function mergeMemo(local: Memo | undefined, restored: Memo): Memo {
+  if (restored.status !== 'draft') {
+    return { ...restored, countedMonth: local?.countedMonth ?? restored.countedMonth };
+  }
+  // A newer draft brings its notes, but does not detach the versions written on this phone.
+  if (local && local.status !== 'draft') {
+    return { ...local, notes: restored.notes, updatedAt: restored.updatedAt };
+  }
+  return { ...restored, countedMonth: null };
+}
+
+function mergeTemplates(local: Template[], restored: Template[]): Template[] {
+  const newerTemplates = selectNewer(local, restored);
+  const newerById = indexById(newerTemplates);
+  const usedNames = new Set(
+    local.filter(({ id }) => !newerById.has(id)).map(({ name }) => foldText(name)),
+  );
+  return newerTemplates.map((template) => {
+    let name = template.name;
+    for (let copyNumber = 2; usedNames.has(foldText(name)); copyNumber += 1) {
+      const suffix = ` ${copyNumber}`;
+      name = template.name.slice(0, MAX_TEMPLATE_NAME_LENGTH - suffix.length) + suffix;
+    }
+    usedNames.add(foldText(name));
+    return { ...template, name };
+  });
+}
+
+/** Returns the records to add or replace. Nothing local is removed, and a tie keeps the local one. */
+export function mergeLibrary(local: Library, backup: Library): Library {
+  const localMemosById = indexById(local.memos);
+  const getVersionId = ({ versionId }: { versionId: string }) => versionId;
+  return {
+    memos: selectNewer(local.memos, backup.memos).map((memo) =>
+      mergeMemo(localMemosById.get(memo.id), memo),
+    ),
+    versions: selectAbsent(local.versions, backup.versions, ({ id }) => id),
+    templates: mergeTemplates(local.templates, backup.templates),
+    coachQuestions: selectAbsent(
+      local.coachQuestions,
+      backup.coachQuestions,
+      ({ memoId, factKey }) => `${memoId} ${factKey}`,
+    ),
+    reviews: selectAbsent(local.reviews, backup.reviews, getVersionId),
+    questionSets: selectAbsent(local.questionSets, backup.questionSets, getVersionId),
+  };
+}
+
+/** Takes each preference from the backup unless the author has changed it on this phone. */
+export function mergeSettings(local: Settings, { preferences }: Backup): Settings {
+  const defaults: Record<string, unknown> = DEFAULT_SETTINGS;
+  const changedEntries = Object.entries(local).filter(([key, value]) => value !== defaults[key]);
+  return { ...local, ...preferences, ...Object.fromEntries(changedEntries) };
+}
