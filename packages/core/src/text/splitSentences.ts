@@ -1,16 +1,63 @@
+import { getSentenceWords } from './sentenceWords';
 import { sliceSpan, type TextSpan } from './textSpan';
 
-const BOUNDARY = /[\r\n]|(?<!\b(?:\d\d?|kr|Mio|ca|kl|mill))[.!?](?=\s)/g;
+const BOUNDARY = /[\n\r\u2028\u2029]|[.!?…]["'”’»)\]*_]{0,4}(?=\s)/g;
+const CONTEXT_LENGTH = 24;
+const LAST_TWO_WORDS = /(?:^|[^\p{L}\d.])(?:([\p{L}\d.]+) )?([\p{L}\d.]*)$/u;
+const NEXT_WORD = /^[^\S\n\r]*([\p{L}\d]+|\S?)/u;
+const LIST_NUMBER = /(?:^|[\n\r])[\s#*>•-]*(?:\d{1,2}(?:\.\d{1,2})*|[a-z]|[ivx]{2,4})$/i;
+const ORDINAL_OR_SHORT_DATE = /^\d{1,2}(?:\.\d{1,2})?$/;
+// A, B and C name an option or a funding round more often than a person.
+const INITIAL = /^[D-Zz]$/;
+const UPPER_CASE_START = /^\p{Lu}/u;
+const LOWER_CASE_START = /^\p{Ll}/u;
 
+/** Returns false when the dot at `dotIndex` belongs to an abbreviation, ordinal or list number. */
+export function isFullStop(text: string, dotIndex: number): boolean {
+  const words = getSentenceWords();
+  const before = text.slice(Math.max(0, dotIndex - CONTEXT_LENGTH), dotIndex);
+  const [, leader = '', word = ''] = LAST_TWO_WORDS.exec(before) ?? [];
+  const nextWord = NEXT_WORD.exec(text.slice(dotIndex + 1, dotIndex + CONTEXT_LENGTH))?.[1];
+  if (!nextWord) return true;
+  if (LIST_NUMBER.test(before)) return false;
+
+  if (ORDINAL_OR_SHORT_DATE.test(word)) {
+    return !(
+      LOWER_CASE_START.test(nextWord) ||
+      words.ordinalFollowers.has(nextWord.toLowerCase()) ||
+      (words.ordinalLeaders.has(leader.toLowerCase()) && !words.openers.has(nextWord.toLowerCase()))
+    );
+  }
+
+  const followsNumber = /\d$/.test(leader);
+  const isAbbreviation = [word, leader + word].some((candidate) =>
+    words.abbreviations.has(candidate.toLowerCase()),
+  );
+  if (isAbbreviation || INITIAL.test(word)) return followsNumber && UPPER_CASE_START.test(nextWord);
+
+  const unit = word.replace(/^[\d.]+/, '');
+  if (!words.figureAbbreviations.has(unit.toLowerCase())) return true;
+  if (words.nounLeaders.has(unit))
+    return words.openers.has(nextWord.toLowerCase()) && UPPER_CASE_START.test(nextWord);
+  return UPPER_CASE_START.test(nextWord) && !words.currencies.has(nextWord.toLowerCase());
+}
+
+/** Splits `text` into trimmed, non-empty sentences. A line break always ends a sentence. */
 export function splitSentences(text: string): TextSpan[] {
   const sentences: TextSpan[] = [];
   let start = 0;
-  for (const end of [...[...text.matchAll(BOUNDARY)].map(({ index }) => index + 1), text.length]) {
+  const endSentence = (end: number) => {
     const untrimmed = text.slice(start, end);
     const trimmedStart = end - untrimmed.trimStart().length;
-    const trimmedEnd = start + untrimmed.trimEnd().length;
-    if (trimmedStart < trimmedEnd) sentences.push(sliceSpan(text, trimmedStart, trimmedEnd));
+    if (trimmedStart < end) {
+      sentences.push(sliceSpan(text, trimmedStart, start + untrimmed.trimEnd().length));
+    }
     start = end;
+  };
+
+  for (const { 0: boundary, index } of text.matchAll(BOUNDARY)) {
+    if (boundary !== '.' || isFullStop(text, index)) endSentence(index + boundary.length);
   }
+  endSentence(text.length);
   return sentences;
 }
