@@ -20,6 +20,8 @@ export interface EngineRequest {
   /** Never holds the author's text. */
   instructions: string;
   prompt: string;
+  /** The BCP 47 tag of the language of the response. */
+  locale: string;
   maxOutputTokens: number;
   temperature: number;
   /** Requests a JSON object with these properties, in order. Needs `supportsGuidedOutput`. */

@@ -4,6 +4,8 @@ import type { Heading, Language } from '../records';
 /** One line of the author's text. The prompt builder escapes it. */
 export interface PromptLine {
   text: string;
+  /** The line's position in its source. The prompt marks a gap where positions jump. */
+  index?: number;
   /** Consecutive lines with the same heading are grouped under it. */
   heading?: string | null;
   /** When the window is full, the lowest priority is omitted first. Absent: never omitted. */

@@ -1,0 +1,83 @@
+import { getSectionRoles, type SectionRole } from '@preread/core/formats';
+import { getKeywords } from '@preread/core/notes';
+import type { ParsedSlot } from '../parsePrompt';
+import { hasAmount, type Statement } from './statements';
+import { findTopics } from './vocabulary';
+
+/** A short label such as "Risk:" at the start of a line. */
+export const LABEL_PATTERN = /^(\p{L}+(?: \p{L}+)?) ?: /u;
+
+export function getTextRole(text: string | null | undefined): SectionRole {
+  return getSectionRoles([{ text: text ?? '' }])[0] ?? 'other';
+}
+
+export function getSlotRoles(slots: readonly ParsedSlot[]): SectionRole[] {
+  return getSectionRoles(slots.map(({ label, hint }) => ({ text: label, hint })));
+}
+
+type Evidence = readonly [role: SectionRole, isPresent: boolean, weight: number];
+
+function getRoleEvidence(statement: Statement): Evidence[] {
+  const { text, heading, cues, topics, figures, isSpeech } = statement;
+  const labelRole = getTextRole(LABEL_PATTERN.exec(text)?.[1]);
+  const headingRole = findTopics(heading ?? '').has('badNews') ? 'risk' : getTextRole(heading);
+  return [
+    [labelRole, labelRole !== 'other', 6],
+    [headingRole, headingRole !== 'other', 3],
+    ['summary', topics.has('status'), 8],
+    ['ask', cues.has('ask'), isSpeech ? 2 : 5],
+    ['ask', cues.has('decision') && !cues.has('uncertainty'), 2],
+    ['recommendation', topics.has('recommendation'), 8],
+    ['options', topics.has('options'), 4],
+    ['feedback', topics.has('feedback'), 4],
+    ['risk', cues.has('risk'), 3.5],
+    ['risk', cues.has('ask'), 2],
+    ['risk', topics.has('finding'), 3],
+    ['risk', cues.has('uncertainty') || cues.has('negation'), 1],
+    ['figures', hasAmount(statement), 1.8],
+    ['figures', hasAmount(statement) && topics.has('metric') && !cues.has('tentative'), 2],
+    ['figures', hasAmount(statement) && cues.has('metric'), 1.8],
+    ['progress', topics.has('progress'), 3],
+    ['progress', cues.has('decision') && !cues.has('uncertainty'), 2],
+    ['nextSteps', topics.has('outlook'), 3],
+    ['nextSteps', cues.has('action') || cues.has('deadline'), 2.2],
+    ['nextSteps', cues.has('tentative') && figures.some(({ kind }) => kind === 'date'), 2],
+    ['nextSteps', cues.has('tentative') && topics.has('outlook'), 1],
+    ['ask', cues.has('action') && !topics.has('progress'), 1.5],
+    ['context', topics.has('assumption') || text.includes('?'), 2],
+    // A statement with no evidence goes to the most general section that the format has.
+    ['context', true, 0.5],
+    ['progress', true, 0.4],
+    ['other', true, 0.3],
+    ['figures', true, 0.2],
+  ];
+}
+
+/** The index of the slot that suits `statement` best, by role and by shared words. */
+export function chooseSection(statement: Statement, slots: readonly ParsedSlot[]): number {
+  const languages = [statement.language];
+  const evidence = getRoleEvidence(statement);
+  const words = new Set([
+    ...statement.keywords,
+    ...getKeywords(statement.heading ?? '', languages),
+  ]);
+  const getSharedShare = (text: string) => {
+    const keywords = getKeywords(text, languages);
+    return keywords.filter((word) => words.has(word)).length / (keywords.length || 1);
+  };
+  const roles = getSlotRoles(slots);
+  const scores = slots.map(({ label, hint }, index) => {
+    const roleScore = evidence
+      .filter(([role, isPresent]) => isPresent && role === roles[index])
+      .reduce((sum, [, , weight]) => sum + weight, 0);
+    const sharesTopic =
+      statement.topics.has('communication') && findTopics(label).has('communication');
+    const labelShare = sharesTopic ? 1 : getSharedShare(label);
+    const wordScore =
+      roles[index] === 'other'
+        ? 6 * (labelShare + getSharedShare(hint))
+        : 2 * Math.floor(labelShare);
+    return roleScore + wordScore;
+  });
+  return scores.indexOf(Math.max(...scores));
+}

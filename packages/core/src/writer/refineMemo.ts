@@ -1,0 +1,140 @@
+import { getSectionRoles, HALVE_RATIO, isUncoveredSection } from '../formats';
+import { LANGUAGE_PACKS } from '../languages';
+import { ModelError, type RefinementTask } from '../model';
+import { analyzeNotes, findCues } from '../notes';
+import type { CheckedMemo } from '../records';
+import { countWords } from '../text';
+import type { MemoReply } from './draftMemo';
+import { fillSlots } from './fillSlots';
+import { removeHalfSentences } from './halfSentences';
+import { INSTRUCTIONS } from './instructions';
+import { splitIntoPassages } from './passages';
+import { shortenLabel } from './planPrompt';
+import { getSlotName } from './promptFormat';
+import { getSourceLines } from './sourceLines';
+import type { PromptBlock, SlotRequest } from './taskContext';
+import { batchByTokens, estimateTokens } from './tokenBudget';
+import { trimToWordLimit } from './wordLimit';
+import type { WriterRun } from './writerRun';
+
+type RewriteTask = Exclude<RefinementTask, 'regenerate'>;
+
+/** A section's body, or a part of one that is too long for a single call. */
+interface Passage {
+  sectionIndex: number;
+  label: string;
+  text: string;
+}
+
+/** Leaves room for a reply half as long again as the passages. */
+const BATCH_WINDOW_SHARE = 0.28;
+const MIN_PASSAGE_WORDS = 6;
+const WORD_LIMITS: Record<RewriteTask, (wordCount: number) => number> = {
+  tighten: (wordCount) => wordCount * 0.85,
+  raise: (wordCount) => wordCount * 1.1 + 5,
+  risks: (wordCount) => wordCount + 50,
+  halve: (wordCount) => wordCount * 0.45,
+};
+
+/** The risk sections; in a format without one, the sections that mention a risk, or the last. */
+function findRiskSectionIndexes(run: WriterRun, { sections }: CheckedMemo): number[] {
+  const roles = getSectionRoles(run.headings, run.options.formatKey);
+  const { languages } = analyzeNotes(run.notes, run.language);
+  const riskIndexes = sections.flatMap(({ body }, index) => {
+    const isRiskSection = roles.includes('risk')
+      ? roles[index] === 'risk'
+      : findCues(body, languages).has('risk');
+    return isRiskSection ? index : [];
+  });
+  return riskIndexes.length > 0 ? riskIndexes : [sections.length - 1];
+}
+
+function getPassages(task: RewriteTask, run: WriterRun, memo: CheckedMemo, maxTokens: number) {
+  const riskIndexes = task === 'risks' ? findRiskSectionIndexes(run, memo) : null;
+  return memo.sections.flatMap(({ heading, body }, sectionIndex): Passage[] => {
+    const hasText = countWords(body) > 0 && !isUncoveredSection(body);
+    const isRewritten = riskIndexes ? riskIndexes.includes(sectionIndex) : hasText;
+    if (!isRewritten) return [];
+    const texts = hasText ? splitIntoPassages(body, maxTokens) : [''];
+    return texts.map((text) => ({ sectionIndex, label: shortenLabel(heading), text }));
+  });
+}
+
+/** Each risk in the notes, and the line after it, which often names the owner or the response. */
+function buildRiskNotesBlock({ notes, language }: WriterRun): PromptBlock {
+  const lines = getSourceLines(notes, language).flatMap((line, index, allLines) => {
+    if (line.cues.has('risk')) return { ...line, priority: 1 + line.importance };
+    return allLines[index - 1]?.cues.has('risk') ? { ...line, priority: line.importance } : [];
+  });
+  return { label: LANGUAGE_PACKS[language].prompts.notesLabel, lines };
+}
+
+function buildRewriteRequest(task: RewriteTask, run: WriterRun, batch: Passage[]): SlotRequest {
+  const lines = batch.flatMap(({ label, text }, index) => {
+    const rows = text.split('\n').filter((row) => row.trim() !== '');
+    return rows.map((row) => ({ text: row, heading: `${getSlotName(index)} ${label}` }));
+  });
+  const getWordLimit = ({ text }: Passage) =>
+    Math.max(MIN_PASSAGE_WORDS, Math.floor(WORD_LIMITS[task](countWords(text))));
+  // A model that ignores a lower limit must still have room to finish.
+  const getWordReserve = (passage: Passage) =>
+    Math.max(getWordLimit(passage), countWords(passage.text)) * 1.2;
+  return {
+    instructions: INSTRUCTIONS[task],
+    blocks: [{ label: LANGUAGE_PACKS[run.language].prompts.memoLabel, lines }],
+    slots: batch.map((passage) => ({ label: passage.label, maxWords: getWordLimit(passage) })),
+    maxWords: batch.reduce((wordCount, passage) => wordCount + getWordReserve(passage), 0),
+  };
+}
+
+async function rewritePassages(task: RewriteTask, run: WriterRun, memo: CheckedMemo) {
+  const maxTokens = (run.budget.windowSize * BATCH_WINDOW_SHARE) / run.budget.calibration;
+  const batches = batchByTokens(
+    getPassages(task, run, memo, maxTokens),
+    ({ label, text }) => estimateTokens(label + text),
+    maxTokens,
+  );
+  const rewrittenPassages: Passage[] = [];
+  for (const [batchIndex, batch] of batches.entries()) {
+    const request = buildRewriteRequest(task, run, batch);
+    // Only the first batch sees the notes, or each batch would add the same risks.
+    const notesBlocks = task === 'risks' && batchIndex === 0 ? [buildRiskNotesBlock(run)] : [];
+    const slotTexts = await fillSlots(
+      run,
+      { ...request, blocks: [...request.blocks, ...notesBlocks] },
+      { start: batchIndex / batches.length, end: (batchIndex + 1) / batches.length },
+    );
+    const isReplyEmpty = slotTexts.every((text) => text === '');
+    if (isReplyEmpty && batch.some(({ text }) => text !== ''))
+      throw new ModelError('invalidOutput');
+    const texts = removeHalfSentences(slotTexts, run.language);
+    // An empty slot keeps its passage, so that no text is lost.
+    rewrittenPassages.push(
+      ...batch.map((passage, index) => ({ ...passage, text: texts[index] || passage.text.trim() })),
+    );
+  }
+  return rewrittenPassages;
+}
+
+/** Rewrites only the sections that `task` concerns. The title and the rest cost no output. */
+export async function refineMemo(task: RewriteTask, run: WriterRun): Promise<MemoReply> {
+  const memo = run.options.currentMemo;
+  if (!memo) throw new Error(`Task "${task}" requires options.currentMemo.`);
+
+  const passages = await rewritePassages(task, run, memo);
+  let bodies = memo.sections.map(({ body }, index) => {
+    const sectionPassages = passages.filter(({ sectionIndex }) => sectionIndex === index);
+    return sectionPassages.map(({ text }) => text).join('\n') || body;
+  });
+  if (task === 'halve') {
+    const bodyWordCount = countWords(memo.sections.map(({ body }) => body).join('\n'));
+    const maxBodyWords = bodyWordCount - Math.ceil(memo.wordCount * (1 - HALVE_RATIO));
+    const { languages } = analyzeNotes(run.notes, run.language);
+    bodies = trimToWordLimit(bodies, maxBodyWords, languages, memo.authoredSentences);
+  }
+  const sections = memo.sections.map((section, index) => ({
+    ...section,
+    body: bodies[index] ?? section.body,
+  }));
+  return { title: memo.title, sections, flags: [] };
+}
