@@ -14,6 +14,8 @@ export const FlagSchema = v.object({
   reason: v.string(),
   /** Absent when the flag quotes the notes and not the memo. */
   location: v.optional(TextLocationSchema),
+  /** The checks cannot recompute a flag that the model raised, so they carry it forward. */
+  isFromModel: v.optional(v.boolean()),
 });
 export type Flag = v.InferOutput<typeof FlagSchema>;
 
@@ -24,6 +26,8 @@ export const FlagResolutionSchema = v.object({
   reason: v.string(),
   /** The sentence that held the flag. */
   sentence: v.string(),
+  /** The offset of `text` in `sentence`, which can hold the same text twice. */
+  textOffset: v.optional(CountSchema),
   /** The author's replacement for `text` when `action` is `correct`. */
   correction: v.nullable(v.string()),
 });

@@ -1,0 +1,15 @@
+/** Groups `items` under each of their keys, in input order. */
+export function groupBy<Item, Key>(
+  items: Iterable<Item>,
+  getKeys: (item: Item) => Iterable<Key>,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    for (const key of getKeys(item)) {
+      const group = groups.get(key);
+      if (group) group.push(item);
+      else groups.set(key, [item]);
+    }
+  }
+  return groups;
+}

@@ -1,0 +1,56 @@
+import { countWords } from '../text';
+import { removeInlineMarkup } from './markup';
+import type { Row } from './rows';
+
+export interface RowContext {
+  heading: string | null;
+  isHeading: boolean;
+}
+
+const MAX_LABEL_LENGTH = 120;
+const MAX_LABEL_WORD_COUNT = 4;
+const MAX_COLON_LABEL_WORD_COUNT = 8;
+
+/** Whether `row` is nested under `parent`: indented further, or a list item after plain text. */
+function isNested(row: Row, parent: Row): boolean {
+  return row.indent > parent.indent || (row.kind === 'item' && parent.kind === 'text');
+}
+
+/** Whether a plain row or list item names the rows after it, as in "Risks:". */
+function isLabel(row: Row, content: string, next: Row | undefined): boolean {
+  if (!next || content.length > MAX_LABEL_LENGTH) return false;
+  if (row.kind !== 'text' && row.kind !== 'item') return false;
+  if (content.endsWith(':')) return countWords(content) <= MAX_COLON_LABEL_WORD_COUNT;
+  return (
+    isNested(next, row) && countWords(content) <= MAX_LABEL_WORD_COUNT && !/[.?]$/.test(content)
+  );
+}
+
+function isUnderLabel(row: Row, label: Row, previous: Row | undefined): boolean {
+  const continuesParagraph = row.followsDirectly && previous?.kind === 'text';
+  return isNested(row, label) || (label.kind === 'text' && continuesParagraph);
+}
+
+/** The nearest heading or label above each row, parallel to `rows`. */
+export function findRowContexts(notes: string, rows: readonly Row[]): RowContext[] {
+  let sectionHeading: string | null = null;
+  let labels: { row: Row; name: string }[] = [];
+  return rows.map((row, index) => {
+    const content = removeInlineMarkup(notes.slice(row.contentStart, row.end));
+    const getName = () => content.replace(/\s+/g, ' ').replace(/ ?:$/, '').normalize('NFC');
+    if (row.kind === 'heading') {
+      sectionHeading = getName();
+      labels = [];
+      return { heading: null, isHeading: true };
+    }
+    labels = labels.filter((label) => isUnderLabel(row, label.row, rows[index - 1]));
+    const heading = labels.at(-1)?.name ?? sectionHeading;
+    const isHeading = isLabel(row, content, rows[index + 1]);
+    if (isHeading && row.kind === 'text' && row.indent === 0) {
+      labels = [{ row, name: getName() }];
+      return { heading: sectionHeading, isHeading };
+    }
+    if (isHeading) labels.push({ row, name: getName() });
+    return { heading, isHeading };
+  });
+}

@@ -1,0 +1,74 @@
+import type { Language } from '../records';
+import type { Row } from './rows';
+import { buildWordSet, memoizeByLanguages, splitWords } from './words';
+
+const MIN_WRAP_WIDTH = 40;
+const MAX_WRAP_WIDTH = 130;
+/** Proportional fonts wrap at varying character counts. */
+const FULL_WIDTH_RATIO = 0.85;
+const WIDTH_PERCENTILE = 0.85;
+const MIN_UNFINISHED_RATIO = 0.2;
+const SENTENCE_END = /[.!?:;>]["'”»)*]*$/;
+
+export const getLinkWords = memoizeByLanguages((lexicons) =>
+  buildWordSet(lexicons, (lexicon) => lexicon.linkWords),
+);
+
+function measureWidth(text: string): number {
+  return text.normalize('NFC').replace(/\s{2,}/g, ' ').length;
+}
+
+function canContinue(row: Row, next: Row): boolean {
+  const isProse = row.kind === 'text' || row.kind === 'item';
+  const startsWithLabel = /^[\p{L}\p{M} ]{1,25}:\s/u.test(next.text);
+  return isProse && next.kind === 'text' && next.followsDirectly && !startsWithLabel;
+}
+
+/**
+ * The rows that continue the previous row's sentence. Rough notes also lack full stops, so a full
+ * row counts as wrapped only when many full rows end in a link word or a comma.
+ */
+function findContinuations(rows: readonly Row[], languages: readonly Language[]): Set<Row> {
+  const linkWords = getLinkWords(languages);
+  const breaks = rows.flatMap((row, index) => {
+    const next = rows[index + 1];
+    if (!next || SENTENCE_END.test(row.text.slice(-4)) || !canContinue(row, next)) return [];
+    const width = measureWidth(row.text);
+    if (width < MIN_WRAP_WIDTH || width > MAX_WRAP_WIDTH) return [];
+    const lastWord = splitWords(row.text).at(-1) ?? '';
+    const isUnfinished = /\p{L}\p{M}?$/u.test(row.text)
+      ? linkWords.has(lastWord)
+      : row.text.endsWith(',');
+    return { next, width, isUnfinished };
+  });
+  const widths = breaks.map(({ width }) => width).sort((left, right) => left - right);
+  const fullWidth = (widths[Math.floor(widths.length * WIDTH_PERCENTILE)] ?? 0) * FULL_WIDTH_RATIO;
+  const fullBreaks = breaks.filter(
+    ({ next, width }) => width + measureWidth(next.text.split(/\s/, 1)[0] ?? '') >= fullWidth,
+  );
+  const unfinishedBreaks = fullBreaks.filter(({ isUnfinished }) => isUnfinished);
+  const isHardWrapped =
+    unfinishedBreaks.length >= Math.max(2, fullBreaks.length * MIN_UNFINISHED_RATIO);
+  return new Set((isHardWrapped ? fullBreaks : unfinishedBreaks).map(({ next }) => next));
+}
+
+/** Joins hard-wrapped rows. The text of a joined row keeps its line breaks. */
+export function joinWrappedRows(
+  notes: string,
+  rows: readonly Row[],
+  languages: readonly Language[],
+  isInsideFigure: (offset: number) => boolean,
+): Row[] {
+  const continuations = findContinuations(rows, languages);
+  const joinedRows: Row[] = [];
+  for (const row of rows) {
+    const previous = joinedRows.at(-1);
+    if (previous && (continuations.has(row) || isInsideFigure(row.start))) {
+      previous.end = row.end;
+      previous.text = notes.slice(previous.start, row.end);
+    } else {
+      joinedRows.push({ ...row });
+    }
+  }
+  return joinedRows;
+}

@@ -1,0 +1,31 @@
+import type { Figure } from '../figures';
+import type { TextSpan } from '../text';
+import type { CueKind } from './cues';
+
+/** About one sentence of the notes. `text` is the verbatim slice. */
+export interface NoteLine extends TextSpan {
+  index: number;
+  /** `text` on one line, without bullet, speaker label or markup. */
+  content: string;
+  heading: string | null;
+  speaker: string | null;
+  isCoachQuestion: boolean;
+  isCoachAnswer: boolean;
+  /** A heading, a list's label or a table's header row. */
+  isHeading: boolean;
+  /** Front matter or a code block. */
+  isMetadata: boolean;
+  /** False for the later sentences of a paragraph, list item or turn. */
+  startsParagraph: boolean;
+  /** With offsets in the whole notes. */
+  figures: Figure[];
+  cues: ReadonlySet<CueKind>;
+  keywords: ReadonlySet<string>;
+  /** 0 for noise, about 1 for a plain statement, and 3 or more for what a board needs. */
+  importance: number;
+}
+
+/** Whether `figure` measures something, unlike a date, time or period. */
+export function isAmount({ kind }: Figure): boolean {
+  return kind === 'money' || kind === 'percent' || kind === 'quantity' || kind === 'duration';
+}

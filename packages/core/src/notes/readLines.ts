@@ -1,0 +1,91 @@
+import type { Figure } from '../figures';
+import type { Language } from '../records';
+import { collectCueKinds, matchCues } from './cues';
+import { findRowContexts } from './headings';
+import { joinWrappedRows } from './joinWrappedRows';
+import { selectKeywords } from './keywords';
+import { formatTableRow, LETTER_OR_DIGIT, parseTableRow, removeInlineMarkup } from './markup';
+import type { NoteLine } from './noteLine';
+import { readRows } from './rows';
+import { findSpanAt, findSpansIn } from './spans';
+import { findTurns } from './speakers';
+import { splitLines } from './splitLines';
+import { splitWords } from './words';
+
+const URL = /https?:\/\/\S+/gi;
+/** An emphasis mark whose partner is in another sentence. */
+const UNPAIRED_EMPHASIS = /^\*|\*$/g;
+
+function cleanContent(text: string): string {
+  return removeInlineMarkup(text)
+    .replace(UNPAIRED_EMPHASIS, '')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
+/** Reads `notes` into lines whose `importance` is not yet set. `languages[0]` is the notes' own. */
+export function readLines(
+  notes: string,
+  figures: readonly Figure[],
+  languages: readonly Language[],
+): NoteLine[] {
+  // Cues clash across languages: "no" is a negation in English and "in the" in Portuguese.
+  const cueLanguages = languages.slice(0, 1);
+  const isInsideFigure = (offset: number) =>
+    (findSpanAt(figures, offset)?.start ?? offset) < offset;
+  const physicalRows = readRows(notes, new Set(figures.map(({ start }) => start)));
+  const rows = joinWrappedRows(notes, physicalRows, cueLanguages, isInsideFigure);
+  const contexts = findRowContexts(notes, rows);
+  const turns = findTurns(rows, cueLanguages);
+
+  const lines: NoteLine[] = [];
+  let columnNames: string[] | null = null;
+  rows.forEach((row, rowIndex) => {
+    const turn = turns.get(row);
+    const { contentStart } = turn ?? row;
+    const paragraph = notes.slice(contentStart, row.end).replace(/[\r\n]/g, ' ');
+    const cells = row.kind === 'table' ? parseTableRow(paragraph) : null;
+    if (!cells || !columnNames || !row.followsDirectly) columnNames = cells;
+    const isTableHeader = cells !== null && cells === columnNames;
+    const spans = cells
+      ? [
+          {
+            text: formatTableRow(cells, (!isTableHeader && columnNames) || []),
+            start: 0,
+            end: paragraph.length,
+          },
+        ]
+      : splitLines(paragraph, {
+          languages: cueLanguages,
+          isInsideFigure: (offset) => isInsideFigure(contentStart + offset),
+        });
+
+    for (const span of spans) {
+      const content = cleanContent(span.text);
+      if (!LETTER_OR_DIGIT.test(content)) continue;
+      const start = contentStart + span.start;
+      const end = contentStart + span.end;
+      const words = splitWords(content.replace(URL, ''));
+      lines.push({
+        index: lines.length,
+        text: notes.slice(start, end),
+        start,
+        end,
+        content,
+        heading: row.kind === 'answer' ? null : (contexts[rowIndex]?.heading ?? null),
+        speaker: turn?.speaker.normalize('NFC') ?? null,
+        isCoachQuestion: row.kind === 'question',
+        isCoachAnswer: row.kind === 'answer',
+        isHeading: isTableHeader || (contexts[rowIndex]?.isHeading ?? false),
+        isMetadata: row.kind === 'metadata',
+        startsParagraph: span === spans[0],
+        figures: findSpansIn(figures, start, end),
+        cues: collectCueKinds(matchCues(words, cueLanguages)),
+        keywords: new Set(selectKeywords(words, languages)),
+        importance: 0,
+      });
+    }
+  });
+  return lines;
+}

@@ -1,0 +1,36 @@
+import { LANGUAGE_PACKS } from '../languages';
+import type { CueLexicon } from '../languages/schema/cues';
+import type { Language } from '../records';
+import { foldText } from '../text';
+
+const WORD = /[\p{L}\p{N}]+/gu;
+
+/** The folded runs of letters and digits in `text`. */
+export function splitWords(text: string): string[] {
+  return foldText(text).match(WORD) ?? [];
+}
+
+export function parseWordList(wordList: string): string[] {
+  return wordList.trim().split(/\s+/);
+}
+
+/** The folded union of one word list across `lexicons`. */
+export function buildWordSet(
+  lexicons: readonly CueLexicon[],
+  getWordList: (lexicon: CueLexicon) => string,
+): Set<string> {
+  return new Set(lexicons.flatMap((lexicon) => splitWords(getWordList(lexicon))));
+}
+
+/** Returns a getter that runs `build` once for each list of languages, on first use. */
+export function memoizeByLanguages<Value>(
+  build: (lexicons: CueLexicon[]) => Value,
+): (languages: readonly Language[]) => Value {
+  const cache = new Map<string, Value>();
+  return (languages) => {
+    const key = languages.join();
+    const value = cache.get(key) ?? build(languages.map((code) => LANGUAGE_PACKS[code].cues));
+    cache.set(key, value);
+    return value;
+  };
+}
