@@ -69,7 +69,7 @@ export function matchCues(words: readonly string[], languages: readonly Language
   return matches;
 }
 
-export function collectCueKinds(matches: readonly CueMatch[]): ReadonlySet<CueKind> {
+export function collectCueKinds(matches: readonly CueMatch[]): Set<CueKind> {
   const kinds = new Set<CueKind>();
   let negationEnd = -Infinity;
   for (const { kind, start, end } of matches) {

@@ -32,7 +32,11 @@ function isUnderLabel(row: Row, label: Row, previous: Row | undefined): boolean 
 }
 
 /** The nearest heading or label above each row, parallel to `rows`. */
-export function findRowContexts(notes: string, rows: readonly Row[]): RowContext[] {
+export function findRowContexts(
+  notes: string,
+  rows: readonly Row[],
+  turnRows: ReadonlySet<Row>,
+): RowContext[] {
   let sectionHeading: string | null = null;
   let labels: { row: Row; name: string }[] = [];
   return rows.map((row, index) => {
@@ -45,7 +49,7 @@ export function findRowContexts(notes: string, rows: readonly Row[]): RowContext
     }
     labels = labels.filter((label) => isUnderLabel(row, label.row, rows[index - 1]));
     const heading = labels.at(-1)?.name ?? sectionHeading;
-    const isHeading = isLabel(row, content, rows[index + 1]);
+    const isHeading = !turnRows.has(row) && isLabel(row, content, rows[index + 1]);
     if (isHeading && row.kind === 'text' && row.indent === 0) {
       labels = [{ row, name: getName() }];
       return { heading: sectionHeading, isHeading };

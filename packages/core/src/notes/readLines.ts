@@ -5,7 +5,7 @@ import { findRowContexts } from './headings';
 import { joinWrappedRows } from './joinWrappedRows';
 import { selectKeywords } from './keywords';
 import { formatTableRow, LETTER_OR_DIGIT, parseTableRow, removeInlineMarkup } from './markup';
-import type { NoteLine } from './noteLine';
+import { isAmount, type NoteLine } from './noteLine';
 import { readRows } from './rows';
 import { findSpanAt, findSpansIn } from './spans';
 import { findTurns } from './speakers';
@@ -13,15 +13,28 @@ import { splitLines } from './splitLines';
 import { splitWords } from './words';
 
 const URL = /https?:\/\/\S+/gi;
+const LONG_URL = /(https?:\/\/[^\s/]{1,100})\/\S{100,}/gi;
+const MAX_PREPOSITION_LENGTH = 16;
 /** An emphasis mark whose partner is in another sentence. */
 const UNPAIRED_EMPHASIS = /^\*|\*$/g;
 
 function cleanContent(text: string): string {
   return removeInlineMarkup(text)
     .replace(UNPAIRED_EMPHASIS, '')
+    .replace(LONG_URL, '$1')
     .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim()
     .normalize('NFC');
+}
+
+/** Whether `figure` is a date or time directly after "by" or a like preposition. */
+function isDeadline(figure: Figure, notes: string, languages: readonly Language[]): boolean {
+  if (isAmount(figure)) return false;
+  const start = Math.max(0, figure.start - MAX_PREPOSITION_LENGTH);
+  const words = splitWords(notes.slice(start, figure.start));
+  return matchCues(words, languages).some(
+    ({ kind, end }) => kind === 'before' && end === words.length,
+  );
 }
 
 /** Reads `notes` into lines whose `importance` is not yet set. `languages[0]` is the notes' own. */
@@ -36,8 +49,8 @@ export function readLines(
     (findSpanAt(figures, offset)?.start ?? offset) < offset;
   const physicalRows = readRows(notes, new Set(figures.map(({ start }) => start)));
   const rows = joinWrappedRows(notes, physicalRows, cueLanguages, isInsideFigure);
-  const contexts = findRowContexts(notes, rows);
   const turns = findTurns(rows, cueLanguages);
+  const contexts = findRowContexts(notes, rows, new Set(turns.keys()));
 
   const lines: NoteLine[] = [];
   let columnNames: string[] | null = null;
@@ -67,6 +80,10 @@ export function readLines(
       const start = contentStart + span.start;
       const end = contentStart + span.end;
       const words = splitWords(content.replace(URL, ''));
+      const lineFigures = findSpansIn(figures, start, end);
+      const cues = collectCueKinds(matchCues(words, cueLanguages));
+      if (lineFigures.some((figure) => isDeadline(figure, notes, cueLanguages)))
+        cues.add('deadline');
       lines.push({
         index: lines.length,
         text: notes.slice(start, end),
@@ -80,8 +97,8 @@ export function readLines(
         isHeading: isTableHeader || (contexts[rowIndex]?.isHeading ?? false),
         isMetadata: row.kind === 'metadata',
         startsParagraph: span === spans[0],
-        figures: findSpansIn(figures, start, end),
-        cues: collectCueKinds(matchCues(words, cueLanguages)),
+        figures: lineFigures,
+        cues,
         keywords: new Set(selectKeywords(words, languages)),
         importance: 0,
       });

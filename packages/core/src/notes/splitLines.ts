@@ -7,6 +7,7 @@ import { LETTER_OR_DIGIT } from './markup';
 import { splitWords } from './words';
 
 const MAX_LINE_LENGTH = 300;
+const TOKEN = new RegExp(String.raw`\(?https?://\S+|\S{1,${MAX_LINE_LENGTH}}`, 'gi');
 const MIN_CLAUSE_LENGTH = 40;
 /** Text of this length without punctuation is dictation, and splits at every clause. */
 const MIN_DICTATION_LENGTH = 160;
@@ -55,9 +56,8 @@ function splitLongSentence(text: string, sentence: TextSpan, options: SplitOptio
     sentence.text.length > MIN_DICTATION_LENGTH && !/[,;:]\s|\.$/.test(sentence.text);
   if (sentence.text.length <= MAX_LINE_LENGTH && !isDictation) return [sentence];
 
-  const tokens = [...sentence.text.matchAll(new RegExp(`\\S{1,${MAX_LINE_LENGTH}}`, 'g'))].map(
-    ({ 0: token, index }) =>
-      sliceSpan(text, sentence.start + index, sentence.start + index + token.length),
+  const tokens = [...sentence.text.matchAll(TOKEN)].map(({ 0: token, index }) =>
+    sliceSpan(text, sentence.start + index, sentence.start + index + token.length),
   );
   const scores = scoreBreaks(tokens, options);
   const lines: TextSpan[] = [];

@@ -20,6 +20,7 @@ export const cues: CueLexicon = {
       miste* underskud* overskrid* brud retssag* tvist* svigt* problem* afvigelse* nedbrud mangel
       ulykke* over_budget`,
     deadline: 'frist* *frist *fristen deadline inden senest forfald* udløber',
+    before: 'før til',
     action: 'skal må vil_*e tiltag opgave* følger_op følge_op sender leverer næste_skridt todo',
     owner: 'ansvar* ejer ejes leder ledes følger_op tovholder',
     missingOwner: `nogen_skal nogen_må nogen_bør ingen_ejer ingen_ansvarlig ingen_har_ansvar*

@@ -21,6 +21,7 @@ export const cues: CueLexicon = {
       blockiert verlust* verlier* verloren defizit* fehlbetrag überschreit* verstoß klage* strafe
       ausfall* *ausfall problem* engpass* *engpass unfall kündig*`,
     deadline: 'frist* *frist bis spätestens fällig termin stichtag innerhalb',
+    before: 'vor vor_dem',
     action: `muss müssen soll sollen wird todo to_do maßnahme* aufgabe* nächste_schritte kümmert
       klärt klären schickt liefert`,
     owner: 'verantwort* zuständig* übernimmt leitet kümmert federführ*',

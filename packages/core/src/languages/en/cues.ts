@@ -28,6 +28,7 @@ export const cues: CueLexicon = {
       accident* resign* terminat* insolven* bankrupt* warned jeopard* danger*`,
     deadline: `deadline* due by_end by_the_end no_later_than at_the_latest within until expir*
       cutoff`,
+    before: 'by before',
     action: `will must shall needs_to need_to has_to have_to going_to plan_to plans_to action
       actions todo to_do follow_up next_step* owes owe sends to_send to_finish to_deliver`,
     owner: `owns own owner owners owned responsible accountable leads led_by assigned in_charge owes
@@ -35,7 +36,7 @@ export const cues: CueLexicon = {
     missingOwner: `someone_must someone_should someone_needs someone_has_to someone_to someone_ought
       someone_will somebody_must somebody_should somebody_needs somebody_has_to somebody_to
       somebody_will nobody_owns no_one_owns no_owner no_*_owner without_an_owner needs_an_owner
-      owner_tbc owner_tbd unassigned unowned who_owns who_will`,
+      owner_tbc owner_tbd unassigned unowned who_owns_this who_owns_it`,
     impersonalAction: `must_be_*ed needs_to_be_*ed need_to_be_*ed has_to_be_*ed have_to_be_*ed
       must_be_sent must_be_told must_be_paid needs_to_be_sent needs_to_be_done todo`,
     qualifier: `estimate estimated estimates subject_to conditional* contingent provided_that
@@ -113,8 +114,8 @@ export const cues: CueLexicon = {
       needless_to_say, in_conclusion, in_summary, to_summarize, to_summarise, to_sum_up, all_in_all,
       at_the_end_of_the_day, as_you_know, as_mentioned, to_be_honest, overall, importantly, notably,
       interestingly, furthermore, moreover, additionally, clearly, essentially, of_course, sure,
-      certainly, as_requested,`,
-    fillerWords: 'basically obviously honestly frankly literally really',
+      certainly, as_requested, honestly, frankly,`,
+    fillerWords: 'basically obviously literally really',
     hedgeOpeners: `it_seems_that it_seems_like it_appears_that it_would_appear_that
       it_could_be_argued_that it_may_be_that i_think_that i_think i_believe_that i_believe
       we_believe_that we_believe we_think_that we_think we_feel_that in_my_opinion, in_our_opinion,

@@ -7,7 +7,7 @@ export const cues: CueLexicon = {
     tiene tienen tenemos debe deben puede pueden podría yo nosotros él ella ellos se nos le les lo
     me este esta estos estas esto eso ese no sí más muy también ya aún todavía si como cuando donde
     qué quién todo todos antes después frente asciende ascendió alcanzó sitúa situó actualmente
-    realidad eh pues bueno vale`,
+    realidad eh pues bueno vale día`,
   spellings: 'ñ ción ciones ¿ á í ó é ú dad_ miento ue ado_ ados_',
   inflectionSuffixes: 's es a o as os e ar er ir ado ada ados adas ido ida an en ara cion ciones',
   phrases: {
@@ -18,6 +18,7 @@ export const cues: CueLexicon = {
     risk: `riesgo* amenaz* peligro* preocup* retras* bloque* pérdida* perdi* perder déficit
       sobrecoste* incumpl* litigio* multa* sanción caída fallo* problema* escasez accidente*`,
     deadline: 'plazo* fecha_límite antes_del a_más_tardar vence* vencimiento hasta_el para_el',
+    before: 'antes_de para',
     action: `debe deben deberá hay_que tiene_que tenemos_que va_a vamos_a acción acciones tarea*
       próximos_pasos enviará envía llamará`,
     owner: 'responsable* a_cargo encarg* lidera dirige asignad*',

@@ -18,6 +18,7 @@ export const cues: CueLexicon = {
     risk: `risqu* menac* danger* inquiét* crainte* retard* bloqu* perte* perdu* perdre déficit*
       dépassement* litige* pénalit* panne* problème* échec* pénurie* accident* résili*`,
     deadline: 'échéance* délai* date_limite avant_le d_ici au_plus_tard jusqu_au expire*',
+    before: 'avant pour_le',
     action: `doit doivent devra faut faudra va vont action actions à_faire todo prochaine_étape
       prochaines_étapes enverra envoie`,
     owner: 'responsable* en_charge chargé* se_charge pilote* porté_par s_occupe',

@@ -18,6 +18,7 @@ export const cues: CueLexicon = {
     risk: `risch* minacc* pericol* preoccup* ritard* blocc* perdit* perso perdere deficit disavanzo
       sforament* violazion* contenzios* penal* sanzion* guast* problem* carenz* incident*`,
     deadline: 'scadenz* scade entro termine al_più_tardi',
+    before: 'prima_di prima_del',
     action: `deve devono dovrà dobbiamo devo bisogna occorre azione azioni da_fare todo
       prossimi_passi invierà invia`,
     owner: 'responsabil* incaric* a_cura_di si_occupa se_ne_occupa guida referente',

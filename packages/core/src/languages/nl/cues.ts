@@ -19,6 +19,7 @@ export const cues: CueLexicon = {
     risk: `risico* *risico gevaar* dreig* bedreig* bezorgd vertra* geblokkeerd verlies verliez*
       verloren tekort* *tekort overschrijd* schending rechtszaak boete* storing* proble* ongeval*`,
     deadline: 'deadline* uiterlijk termijn* binnen vervalt verloopt',
+    before: 'voor tegen',
     action: `moet moeten zal zullen gaat gaan actie acties actiepunt* todo volgende_stap* stuurt
       levert regelt`,
     owner: 'verantwoordelijk* eigenaar trekker leidt pakt regelt actiehouder',

@@ -21,6 +21,7 @@ export const cues: CueLexicon = {
       miste* underskudd* overskrid* sprengt brudd søksmål tvist* svikt* problem* avvik* nedetid
       mangel ulykke* over_budsjett`,
     deadline: 'frist* *frist *fristen innen senest forfall* utløper',
+    before: 'før til',
     action: 'skal må vil_*e tiltak oppgave* følger_opp følge_opp sender leverer neste_steg todo',
     owner: 'ansvar* eier eies leder ledes følger_opp',
     missingOwner: `noen_må noen_bør noen_skal ingen_eier ingen_ansvarlig ingen_har_ansvar* uten_eier

@@ -6,7 +6,7 @@ export const cues: CueLexicon = {
   stopWords: `é são era foi foram ser sido será serão está estão estava estar tem têm temos tinha há
     deve devem pode podem poderia vai eu nós ele ela eles elas se me lhe este esta estes isto isso
     esse essa não sim mais muito também já ainda como quando onde quem todo todos antes depois após
-    contra até desde face atingiu totaliza situa ficou atualmente verdade né então pois`,
+    contra até desde face atingiu totaliza situa ficou atualmente verdade né então pois dia`,
   spellings: 'ã õ ç ção ções ê á í ó é ú nh lh dade_ ado_ ados_ ou_',
   inflectionSuffixes: 's es a o as os e ar er ir ado ada ados adas ido ida am em ou ara cao coes',
   phrases: {
@@ -17,6 +17,7 @@ export const cues: CueLexicon = {
     risk: `risco* ameaç* perigo* preocup* atras* bloque* perda* perde* prejuízo* défice déficit
       incumpr* descumpr* litígio* multa* falha* problema* escassez acidente*`,
     deadline: 'prazo* data_limite até o_mais_tardar vence* vencimento',
+    before: 'antes_de',
     action: `deve devem deverá tem_de tem_que temos_de temos_que precisa vai vamos ação ações
       tarefa* próximos_passos enviará envia`,
     owner: 'responsáve* responsabilidade a_cargo encarregad* lidera cuida',

@@ -9,6 +9,8 @@ export interface CuePhrases {
   decision: WordList;
   risk: WordList;
   deadline: WordList;
+  /** Makes a deadline of a date or time that follows it: "by". */
+  before: WordList;
   action: WordList;
   owner: WordList;
   /** Says that nobody has taken an action: "someone must", "no owner". */

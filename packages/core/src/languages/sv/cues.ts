@@ -21,6 +21,7 @@ export const cues: CueLexicon = {
       förlora* tappa* underskott* överskrid* brott stämning tvist* brist* problem* avvikelse*
       avbrott saknar olyck* reklamera* över_budget`,
     deadline: 'deadline senast frist* *frist inom förfall* löper_ut',
+    before: 'före innan till',
     action: `ska skall måste kommer_att åtgärd* uppgift* följer_upp skickar levererar återkommer
       nästa_steg todo`,
     owner: 'ansvar* äger ägare ägs leder leds följer_upp',

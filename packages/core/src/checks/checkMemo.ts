@@ -1,0 +1,64 @@
+import { getUncoveredSectionText } from '../formats';
+import type { CheckedMemo, Flag, Language, MemoContent } from '../records';
+import { flagMemo, getModelFlags, repeatCorrections } from './flagMemo';
+import { mapPassages, mapSentences } from './passages';
+import type { Draft } from './readMemo';
+import { cleanSentence } from './register';
+import { removeRepeats } from './repeats';
+
+interface CheckMemoInput {
+  content: MemoContent;
+  modelFlags: readonly Flag[];
+  notes: string;
+  language: Language;
+  /** The version that was refined or regenerated. The author's answers to its flags still hold. */
+  previous?: CheckedMemo;
+}
+
+function createCleanDraft(
+  content: MemoContent,
+  notes: string,
+  language: Language,
+  previous?: CheckedMemo,
+): Draft {
+  const { resolutions = [], authoredSentences = [] } = previous ?? {};
+  const cleanContent = mapPassages(content, (passage) =>
+    mapSentences(passage.text, ({ text }) =>
+      authoredSentences.includes(text) ? text : cleanSentence(text, notes, language),
+    ),
+  );
+  const draft = { ...cleanContent, language, resolutions, authoredSentences };
+  return { ...draft, ...removeRepeats(draft) };
+}
+
+/** Cleans, guards and flags what the model wrote. */
+export function checkMemo(input: CheckMemoInput): CheckedMemo {
+  const { content, notes, language, previous } = input;
+  const draft = createCleanDraft(content, notes, language, previous);
+  const modelFlags = [...input.modelFlags, ...(previous ? getModelFlags(previous) : [])];
+  const filledDraft = { ...draft, ...fillEmptyPassages(draft) };
+  return repeatCorrections(flagMemo(filledDraft, modelFlags, notes, { canRewrite: true }), notes);
+}
+
+/** An emptied section says that the notes do not cover it, and an emptied title takes a heading. */
+export function fillEmptyPassages(draft: Draft): MemoContent {
+  return mapPassages(draft, ({ sectionIndex, text }) => {
+    if (text !== '') return text;
+    return sectionIndex === null
+      ? (draft.sections[0]?.heading ?? '')
+      : getUncoveredSectionText(draft.language);
+  });
+}
+
+/** Checks one answer or suggestion. Flag locations are offsets in the returned `text`. */
+export function checkText(
+  text: string,
+  notes: string,
+  language: Language,
+  memo?: CheckedMemo,
+): { text: string; flags: Flag[] } {
+  const content = { title: '', sections: [{ heading: '', body: text }] };
+  const draft = createCleanDraft(content, notes, language, memo);
+  const checked = repeatCorrections(flagMemo(draft, [], notes, { canRewrite: true }), notes);
+  return { text: checked.sections[0]?.body ?? '', flags: checked.flags };
+}

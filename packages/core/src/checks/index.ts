@@ -1,0 +1,5 @@
+export { checkMemo, checkText } from './checkMemo';
+export { addLineToMemo, applyManualEdit, resolveFlag, type FlagAnswer } from './editMemo';
+export { inspectMemo, type LeftOutItem, type MemoInspection } from './inspectMemo';
+export { FLAG_REASONS } from './reasons';
+export { findSourceLines } from './sources';

@@ -1,0 +1,115 @@
+import type { Figure } from '../figures';
+import { getSectionRoles, type SectionRole } from '../formats';
+import { analyzeNotes, findCues, type NoteLine, type NotesAnalysis } from '../notes';
+import { isAmount } from '../notes/noteLine';
+import type { CheckedMemo, TextLocation } from '../records';
+import { foldText } from '../text';
+import { findCorrection } from './conflicts';
+import { getCoverage } from './overlap';
+import { getLineOrigins, readMemo, type MemoSentence } from './readMemo';
+
+export interface LeftOutItem {
+  line: NoteLine;
+  kind: 'figure' | 'ask' | 'risk';
+  suggestedSectionIndex: number;
+}
+
+export interface MemoInspection {
+  matchedFigureCount: number;
+  /** The figures that match the notes and have no open flag of their own. */
+  figureLocations: TextLocation[];
+  /** Most important first. */
+  leftOut: LeftOutItem[];
+}
+
+const MIN_IMPORTANCE = { ask: 3, risk: 2.5, figure: 1.8 };
+const MIN_STATED_COVERAGE = 0.6;
+const ROLES_BY_KIND: Record<LeftOutItem['kind'] | 'action', SectionRole[]> = {
+  ask: ['ask', 'recommendation', 'nextSteps'],
+  risk: ['risk', 'context', 'ask'],
+  figure: ['figures', 'context', 'progress'],
+  action: ['nextSteps', 'progress'],
+};
+
+function getLineKind(line: NoteLine, analysis: NotesAnalysis): LeftOutItem['kind'] {
+  for (const cues of [line.cues, findCues(line.heading ?? '', [analysis.language])]) {
+    if (cues.has('ask')) return 'ask';
+    if (cues.has('risk')) return 'risk';
+  }
+  return 'figure';
+}
+
+function suggestSection(line: NoteLine, kind: LeftOutItem['kind'], roles: SectionRole[]): number {
+  const isAction = kind === 'figure' && !line.figures.some(isAmount);
+  const role = ROLES_BY_KIND[isAction ? 'action' : kind].find((other) => roles.includes(other));
+  return role ? roles.indexOf(role) : 0;
+}
+
+function findLeftOut(
+  memo: CheckedMemo,
+  sentences: readonly MemoSentence[],
+  analysis: NotesAnalysis,
+): LeftOutItem[] {
+  const bodySentences = sentences.filter(({ sectionIndex }) => sectionIndex !== null);
+  const sourceLines = new Set(bodySentences.flatMap(({ sources }) => sources));
+  const statedKeys = new Set(
+    sentences.flatMap(({ figures }) =>
+      figures.flatMap(({ sources }) => sources.map(({ key }) => key)),
+    ),
+  );
+  const isMissing = (figure: Figure) =>
+    (isAmount(figure) || figure.kind === 'date') && !statedKeys.has(figure.key);
+  const lacksFigure = (line: NoteLine) =>
+    line.figures.some(isMissing) &&
+    getLineOrigins(line, analysis).some(
+      (origin) => isMissing(origin.figure) && !findCorrection(origin, analysis),
+    );
+  // Words cannot trace a translation, so an untraced sentence of the same kind counts.
+  const isTranslation = analysis.languages.length > 1;
+  const isStated = (line: NoteLine, kind: 'ask' | 'risk') =>
+    sourceLines.has(line) ||
+    bodySentences.some(
+      ({ stems, sources, cues }) =>
+        getCoverage([...line.keywords], stems) >= MIN_STATED_COVERAGE ||
+        (isTranslation && sources.length === 0 && cues.has(kind)),
+    );
+
+  const roles = getSectionRoles(memo.sections.map(({ heading }) => ({ text: heading })));
+  const itemsByContent = new Map<string, LeftOutItem>();
+  for (const line of analysis.lines) {
+    if (line.importance < MIN_IMPORTANCE.figure) continue;
+    const kind = getLineKind(line, analysis);
+    const isLeftOut =
+      lacksFigure(line) ||
+      (kind !== 'figure' && line.importance >= MIN_IMPORTANCE[kind] && !isStated(line, kind));
+    if (!isLeftOut) continue;
+    const suggestedSectionIndex = suggestSection(line, kind, roles);
+    itemsByContent.set(foldText(line.content), { line, kind, suggestedSectionIndex });
+  }
+  return [...itemsByContent.values()].sort(
+    (left, right) => right.line.importance - left.line.importance,
+  );
+}
+
+/** Reports which figures of `memo` match `notes`, and what it leaves out. */
+export function inspectMemo(memo: CheckedMemo, notes: string): MemoInspection {
+  const analysis = analyzeNotes(notes, memo.language);
+  const { sentences } = readMemo(memo, analysis, { canRewrite: false });
+  const isFlagged = ({ sectionIndex, start, end }: TextLocation) =>
+    memo.flags.some(
+      ({ location }) =>
+        location?.sectionIndex === sectionIndex && location.start === start && location.end === end,
+    );
+  const figureLocations = sentences
+    .flatMap(({ sectionIndex, figures }) =>
+      figures
+        .filter(({ verdict }) => verdict === 'found')
+        .map(({ span }) => ({ sectionIndex, start: span.start, end: span.end })),
+    )
+    .filter((location) => !isFlagged(location));
+  return {
+    matchedFigureCount: figureLocations.length,
+    figureLocations,
+    leftOut: findLeftOut(memo, sentences, analysis),
+  };
+}

@@ -1,0 +1,113 @@
+import type { CueKind, NoteLine, NotesAnalysis } from '../notes';
+import { matchCues } from '../notes/cues';
+import { splitWords } from '../notes/words';
+import type { Flag } from '../records';
+import { findCue, getLineClauses, getStems, getSubject, type NoteClause } from './clauses';
+import { SOFTENING_CUES } from './figureFlags';
+import { getCoverage, hasStem } from './overlap';
+import { createFlag, hasAnyCue, type MemoSentence } from './readMemo';
+import { FLAG_REASONS } from './reasons';
+
+const MIN_RESTATED_COVERAGE = 0.6;
+/** A short clause is about its figure, so sharing the figure restates it in any language. */
+const MAX_SHORT_CLAUSE_STEM_COUNT = 3;
+
+export function restatesClause(sentence: MemoSentence, clause: NoteClause): boolean {
+  const stems = getStems(getSubject(clause));
+  const sharesFigure = sentence.figures.some(({ sources }) =>
+    sources.some(({ start }) => clause.start <= start && start < clause.end),
+  );
+  return (
+    getCoverage(stems, sentence.stems) >= MIN_RESTATED_COVERAGE ||
+    (sharesFigure && stems.length <= MAX_SHORT_CLAUSE_STEM_COUNT)
+  );
+}
+
+interface Comparison {
+  sentence: MemoSentence;
+  /** The cues of the sentence and of any text that qualifies it. */
+  memoCues: ReadonlySet<CueKind>;
+  line: NoteLine;
+  clause: NoteClause;
+  analysis: NotesAnalysis;
+}
+
+/** A word that the line already holds, as "should" in "should we?", replaces nothing. */
+function addsCue({ sentence, line, analysis }: Comparison, kind: CueKind): boolean {
+  const words = splitWords(sentence.text);
+  const lineWords = splitWords(line.content);
+  return matchCues(words, analysis.languages).some(
+    (match) => match.kind === kind && !lineWords.includes(words[match.start] ?? ''),
+  );
+}
+
+function findDoubtReason(comparison: Comparison): string | undefined {
+  const { sentence, memoCues, line, clause, analysis } = comparison;
+  const clauses = getLineClauses(line, analysis);
+  const index = clauses.indexOf(clause);
+  // "not decided" names no subject, so it applies to its neighbour.
+  const hasSubject = getSubject(clause).length > 0 || clause.figures.length > 0;
+  const subjectClause = hasSubject ? clause : (clauses[index - 1] ?? clauses[index + 1]);
+  if (!subjectClause || !restatesClause(sentence, subjectClause)) return undefined;
+
+  if (findCue(clause, 'unconfirmed')) return FLAG_REASONS.unconfirmed;
+  // Speakers ask and hedge by habit, and a later turn usually settles the point.
+  const isWritten = line.speaker === null;
+  const isOpenQuestion =
+    isWritten &&
+    clause.terminator.includes('?') &&
+    (analysis.lines[line.index + 1]?.startsParagraph ?? true) &&
+    sentence.sources.length === 1 &&
+    !sentence.text.includes('?');
+  if (isOpenQuestion || findCue(clause, 'uncertainty')) {
+    const isKeptOpen =
+      hasAnyCue(memoCues, ['uncertainty', 'hedge', 'negation']) ||
+      sentence.text.includes('?') ||
+      addsCue(comparison, 'tentative') ||
+      addsCue(comparison, 'ask');
+    return isKeptOpen ? undefined : FLAG_REASONS.stillOpen;
+  }
+  const hedge = findCue(clause, 'hedge');
+  const isHedgeLost = hedge && isWritten && !hasAnyCue(memoCues, [...SOFTENING_CUES, 'ask']);
+  return isHedgeLost ? FLAG_REASONS.lostQualifier(hedge.text) : undefined;
+}
+
+function findNegationReason(comparison: Comparison): string | undefined {
+  const { sentence, clause, analysis } = comparison;
+  const negation = findCue(clause, 'negation');
+  if (!negation || hasAnyCue(sentence.cues, ['negation', 'uncertainty', 'caveat']))
+    return undefined;
+  if (
+    findCue(clause, 'uncertainty', 'caveat', 'correction', 'deadline')?.start === negation.start
+  ) {
+    return undefined;
+  }
+  const subject = getSubject(clause);
+  const negatedStem = (subject.find(({ start }) => start > negation.start) ?? subject.at(-1))?.stem;
+  if (!negatedStem || !restatesClause(sentence, clause)) return undefined;
+
+  const affirmedStems = sentence.sources
+    .flatMap((line) => getLineClauses(line, analysis))
+    .flatMap((other) => (findCue(other, 'negation') ? [] : getStems(other.keywords)));
+  const isLost =
+    hasStem(sentence.stems, negatedStem) &&
+    !hasStem(affirmedStems, negatedStem) &&
+    !addsCue(comparison, 'impliedNegation');
+  return isLost ? FLAG_REASONS.lostNegation(clause.text) : undefined;
+}
+
+/** Flags a sentence that states as fact what its source doubts, leaves open or denies. */
+export function findMeaningFlag(
+  sentence: MemoSentence,
+  memoCues: ReadonlySet<CueKind>,
+  analysis: NotesAnalysis,
+): Flag | undefined {
+  for (const line of sentence.sources) {
+    for (const clause of getLineClauses(line, analysis)) {
+      const comparison = { sentence, memoCues, line, clause, analysis };
+      const reason = findDoubtReason(comparison) ?? findNegationReason(comparison);
+      if (reason) return createFlag(sentence, reason);
+    }
+  }
+  return undefined;
+}

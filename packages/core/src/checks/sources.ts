@@ -1,0 +1,82 @@
+import { guardFigures, type FigureResult } from '../figures';
+import { analyzeNotes, findCues, getKeywords, type NoteLine, type NotesAnalysis } from '../notes';
+import { groupBy } from '../notes/groupBy';
+import { MIN_STEM_LENGTH } from '../notes/keywords';
+import { findSpanAt } from '../notes/spans';
+import type { Language } from '../records';
+
+/** A keyword or figure of a sentence, with the lines that hold it. */
+interface Term {
+  lines: readonly NoteLine[];
+  weight: number;
+  isFigure: boolean;
+}
+
+const MAX_SOURCE_COUNT = 4;
+const FIGURE_WEIGHT = 2;
+const MIN_SENTENCE_COVERAGE = 0.4;
+const MIN_LINE_COVERAGE = 0.5;
+const TIE_BREAK_WEIGHT = 0.1;
+
+/** The lines that hold `stem` or, failing that, an abbreviation of it. */
+export function findLinesWithStem(stem: string, analysis: NotesAnalysis): readonly NoteLine[] {
+  const lines = analysis.linesByKeyword.get(stem);
+  if (lines || stem.length <= MIN_STEM_LENGTH) return lines ?? [];
+  return findLinesWithStem(stem.slice(0, -1), analysis);
+}
+
+function createTerm(lines: readonly NoteLine[], isFigure: boolean): Term {
+  return { lines, isFigure, weight: (isFigure ? FIGURE_WEIGHT : 1) / Math.log2(1 + lines.length) };
+}
+
+/** Picks the line that explains most of the sentence, then repeats for the rest. Best first. */
+export function traceSentence(
+  sentence: string,
+  figures: readonly FigureResult[],
+  analysis: NotesAnalysis,
+): NoteLine[] {
+  const stems = [...new Set(getKeywords(sentence, analysis.languages))];
+  const isNegated = findCues(sentence, analysis.languages).has('negation');
+  let terms = [
+    ...stems.map((stem) => createTerm(findLinesWithStem(stem, analysis), false)),
+    ...figures.map(({ sources }) => {
+      const lines = sources.flatMap(({ start }) => findSpanAt(analysis.lines, start) ?? []);
+      return createTerm([...new Set(lines)], true);
+    }),
+  ];
+
+  const sourceLines: NoteLine[] = [];
+  while (sourceLines.length < MAX_SOURCE_COUNT) {
+    let best: { line: NoteLine; sharedTerms: Term[]; score: number } | undefined;
+    for (const [line, sharedTerms] of groupBy(terms, (term) => term.lines)) {
+      const stemCount = sharedTerms.filter((term) => !term.isFigure).length;
+      const lineCoverage = stemCount / (line.keywords.size || 1);
+      const coversSentence = stemCount >= stems.length * MIN_SENTENCE_COVERAGE;
+      const isRelated =
+        stemCount < sharedTerms.length ||
+        (stemCount > 1
+          ? coversSentence || lineCoverage >= MIN_LINE_COVERAGE
+          : coversSentence && sourceLines.length === 0);
+      if (!isRelated) continue;
+      const agreement =
+        lineCoverage +
+        Number(line.cues.has('negation') === isNegated) +
+        Number(sentence.startsWith(line.content));
+      const score =
+        sharedTerms.reduce((sum, { weight }) => sum + weight, 0) + agreement * TIE_BREAK_WEIGHT;
+      if (!best || score > best.score) best = { line, sharedTerms, score };
+    }
+    if (!best) break;
+    const { line, sharedTerms } = best;
+    sourceLines.push(line);
+    terms = terms.filter((term) => !sharedTerms.includes(term));
+  }
+  return sourceLines;
+}
+
+/** The lines of `notes` that `sentence` came from, in the notes' order. */
+export function findSourceLines(sentence: string, notes: string, language: Language): NoteLine[] {
+  const analysis = analyzeNotes(notes, language);
+  const { text, results } = guardFigures(sentence, analysis.figureIndex, language);
+  return traceSentence(text, results, analysis).sort((left, right) => left.index - right.index);
+}
