@@ -1,19 +1,17 @@
-import { CountSchema } from '@preread/core/records';
 import * as v from 'valibot';
 import type { KeyValueStore } from '@/services';
-import { assertValidRecord, getChunkKey, parseJson, type Entry } from './format';
-import { MAX_PAGE_BYTES, splitIntoChunks, splitIntoPages, type SerializedPage } from './paging';
+import { assertValidRecord, parseJson, type Entry } from './format';
+import {
+  encodePage,
+  getIdSuffix,
+  getPageChunkKeys,
+  MAX_PAGE_BYTES,
+  PageHeaderSchema,
+  splitIntoPages,
+  type PageHeader,
+  type SerializedPage,
+} from './paging';
 import { Table, type TableChanges } from './table';
-
-const PageHeaderSchema = v.object({
-  id: CountSchema,
-  recordCount: CountSchema,
-  /** Absent for one chunk, which keeps the root small. */
-  chunkCount: v.optional(CountSchema),
-  /** Tells which pages to read for one parent. A collision only costs an extra read. */
-  parentIdSuffixes: v.optional(v.array(v.string())),
-});
-type PageHeader = v.InferOutput<typeof PageHeaderSchema>;
 
 interface Page<T> {
   /** Null when the page has changed since it was stored, or is stored inside the root. */
@@ -28,10 +26,6 @@ interface CollectionOptions<T> {
   schema: v.GenericSchema<unknown, T>;
   /** Enables `loadByParentIds`. */
   getParentId?: (record: T) => string;
-}
-
-function getIdSuffix(id: string): string {
-  return id.slice(-8);
 }
 
 /**
@@ -120,7 +114,9 @@ export class Collection<T extends { id: string }> extends Table {
   }
 
   override getChunkKeys(): string[] {
-    return this.pages.flatMap((page) => (page.header ? this.getPageChunkKeys(page.header) : []));
+    return this.pages.flatMap((page) =>
+      page.header ? getPageChunkKeys(this.rootKey, page.header) : [],
+    );
   }
 
   open(rootJson: string | null): void {
@@ -157,28 +153,16 @@ export class Collection<T extends { id: string }> extends Table {
     const chunks: Entry[] = [];
     this.pages = pages.map((page) => {
       if (!('json' in page)) return page;
-      const pageChunks = splitIntoChunks(page.json);
-      const header = this.createPageHeader(page.records, pageChunks.length);
-      pageChunks.forEach((chunk, chunkIndex) => {
-        chunks.push([getChunkKey(this.rootKey, header.id, chunkIndex), chunk]);
-      });
-      return { header, records: page.records };
+      const encodedPage = encodePage(
+        this.rootKey,
+        this.nextPageId++,
+        page,
+        this.options.getParentId,
+      );
+      chunks.push(...encodedPage.chunks);
+      return { header: encodedPage.header, records: page.records };
     });
     return { rootJson: JSON.stringify({ pages: this.pages.map((page) => page.header) }), chunks };
-  }
-
-  private createPageHeader(records: readonly T[], chunkCount: number): PageHeader {
-    const { getParentId } = this.options;
-    return {
-      id: this.nextPageId++,
-      recordCount: records.length,
-      chunkCount: chunkCount > 1 ? chunkCount : undefined,
-      parentIdSuffixes: getParentId && [...new Set(records.map(getParentId).map(getIdSuffix))],
-    };
-  }
-
-  private getPageChunkKeys({ id, chunkCount = 1 }: PageHeader): string[] {
-    return Array.from({ length: chunkCount }, (_, index) => getChunkKey(this.rootKey, id, index));
   }
 
   /** Reads one page at a time, last page first, so the UI thread is free between pages. */
@@ -191,7 +175,7 @@ export class Collection<T extends { id: string }> extends Table {
   private async loadPage(page: Page<T>): Promise<void> {
     if (page.records || !page.header) return;
     try {
-      const chunkKeys = this.getPageChunkKeys(page.header);
+      const chunkKeys = getPageChunkKeys(this.rootKey, page.header);
       const chunks = await Promise.all(chunkKeys.map((key) => this.keyValueStore.getItem(key)));
       if (chunks.includes(null)) throw new Error(`A chunk of "${this.rootKey}" is missing.`);
       // A concurrent load may have finished first, and its records may have changed since.
@@ -219,9 +203,14 @@ export class Collection<T extends { id: string }> extends Table {
   }
 
   private appendToLastPage(records: readonly T[]): void {
-    if (records.length === 0) return;
+    const [firstRecord] = records;
+    if (!firstRecord) return;
     const lastPage = this.pages.at(-1);
-    if (lastPage?.records) {
+    // A stored page is rewritten only if it has room.
+    if (
+      lastPage?.records &&
+      (!lastPage.header || splitIntoPages([...lastPage.records, firstRecord]).length === 1)
+    ) {
       lastPage.records = [...lastPage.records, ...records];
       lastPage.header = null;
     } else {

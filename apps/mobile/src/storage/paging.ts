@@ -1,5 +1,27 @@
+import { CountSchema } from '@preread/core/records';
+import * as v from 'valibot';
+import { getChunkKey, type Entry } from './format';
+
 /** An autosave rewrites at most two pages and a root, which must stay under 300 KB. */
 export const MAX_PAGE_BYTES = 128_000;
+
+export const PageHeaderSchema = v.object({
+  id: CountSchema,
+  recordCount: CountSchema,
+  /** Absent for one chunk, which keeps the root small. */
+  chunkCount: v.optional(CountSchema),
+  /** Tells which pages to read for one parent. A collision only costs an extra read. */
+  parentIdSuffixes: v.optional(v.array(v.string())),
+});
+export type PageHeader = v.InferOutput<typeof PageHeaderSchema>;
+
+export function getIdSuffix(id: string): string {
+  return id.slice(-8);
+}
+
+export function getPageChunkKeys(rootKey: string, { id, chunkCount = 1 }: PageHeader): string[] {
+  return Array.from({ length: chunkCount }, (_, index) => getChunkKey(rootKey, id, index));
+}
 
 export function countBytes(text: string): number {
   return new TextEncoder().encode(text).length;
@@ -29,7 +51,7 @@ export function splitIntoPages<T>(records: readonly T[]): SerializedPage<T>[] {
 }
 
 /** Gives one chunk, unless the page holds an oversized record. */
-export function splitIntoChunks(json: string): string[] {
+function splitIntoChunks(json: string): string[] {
   const chunks: string[] = [];
   let start = 0;
   while (start < json.length) {
@@ -40,4 +62,23 @@ export function splitIntoChunks(json: string): string[] {
     start = end;
   }
   return chunks;
+}
+
+export function encodePage<T>(
+  rootKey: string,
+  id: number,
+  { records, json }: SerializedPage<T>,
+  getParentId?: (record: T) => string,
+): { header: PageHeader; chunks: Entry[] } {
+  const chunks = splitIntoChunks(json).map((chunk, index): Entry => [
+    getChunkKey(rootKey, id, index),
+    chunk,
+  ]);
+  const header = {
+    id,
+    recordCount: records.length,
+    chunkCount: chunks.length > 1 ? chunks.length : undefined,
+    parentIdSuffixes: getParentId && [...new Set(records.map(getParentId).map(getIdSuffix))],
+  };
+  return { header, chunks };
 }

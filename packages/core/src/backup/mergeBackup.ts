@@ -5,11 +5,6 @@ import type { Backup, Library } from './schema';
 
 const MAX_TEMPLATE_NAME_LENGTH = 40;
 
-function selectNewer<T extends { id: string; updatedAt: string }>(local: T[], restored: T[]): T[] {
-  const localById = indexById(local);
-  return restored.filter(({ id, updatedAt }) => updatedAt > (localById.get(id)?.updatedAt ?? ''));
-}
-
 /** The restored records that match no local record, by id or by `getKey`. */
 function selectAbsent<T extends { id: string }>(
   local: T[],
@@ -21,19 +16,23 @@ function selectAbsent<T extends { id: string }>(
   return restored.filter((record) => !localById.has(record.id) && !localKeys.has(getKey(record)));
 }
 
-function mergeMemo(local: Memo | undefined, restored: Memo): Memo {
-  if (restored.status !== 'draft') {
-    return { ...restored, countedMonth: local?.countedMonth ?? restored.countedMonth };
+/** Null keeps the local memo. */
+function mergeMemo(local: Memo | undefined, restored: Memo): Memo | null {
+  const isRestoredNewer = restored.updatedAt > (local?.updatedAt ?? '');
+  const [older, newer] = !local || isRestoredNewer ? [local, restored] : [restored, local];
+  // A newer draft contributes its notes, but must not detach the older copy's versions.
+  if (older && older.status !== 'draft' && newer.status === 'draft') {
+    return { ...older, notes: newer.notes, updatedAt: newer.updatedAt };
   }
-  // A newer draft brings its notes, but does not detach the versions written on this phone.
-  if (local && local.status !== 'draft') {
-    return { ...local, notes: restored.notes, updatedAt: restored.updatedAt };
-  }
-  return { ...restored, countedMonth: null };
+  if (!isRestoredNewer) return null;
+  return restored.status === 'draft' ? { ...restored, countedMonth: null } : restored;
 }
 
 function mergeTemplates(local: Template[], restored: Template[]): Template[] {
-  const newerTemplates = selectNewer(local, restored);
+  const localById = indexById(local);
+  const newerTemplates = restored.filter(
+    ({ id, updatedAt }) => updatedAt > (localById.get(id)?.updatedAt ?? ''),
+  );
   const newerById = indexById(newerTemplates);
   const usedNames = new Set(
     local.filter(({ id }) => !newerById.has(id)).map(({ name }) => foldText(name)),
@@ -54,9 +53,7 @@ export function mergeLibrary(local: Library, backup: Library): Library {
   const localMemosById = indexById(local.memos);
   const getVersionId = ({ versionId }: { versionId: string }) => versionId;
   return {
-    memos: selectNewer(local.memos, backup.memos).map((memo) =>
-      mergeMemo(localMemosById.get(memo.id), memo),
-    ),
+    memos: backup.memos.flatMap((memo) => mergeMemo(localMemosById.get(memo.id), memo) ?? []),
     versions: selectAbsent(local.versions, backup.versions, ({ id }) => id),
     templates: mergeTemplates(local.templates, backup.templates),
     coachQuestions: selectAbsent(

@@ -14,7 +14,7 @@ export const MemoSchema = v.object({
   formatKey: v.string(),
   /** The name, headings and hints are snapshots, so a memo outlives its template. */
   formatName: v.string(),
-  headingsSnapshot: v.array(v.string()),
+  headingsSnapshot: v.pipe(v.array(v.string()), v.nonEmpty()),
   /** Parallel to `headingsSnapshot`; an empty string where a heading has no hint. */
   hintsSnapshot: v.array(v.string()),
   language: LanguageSchema,

@@ -7,7 +7,7 @@ export type Heading = v.InferOutput<typeof HeadingSchema>;
 export const TemplateSchema = v.object({
   id: IdSchema,
   name: v.string(),
-  headings: v.array(HeadingSchema),
+  headings: v.pipe(v.array(HeadingSchema), v.nonEmpty()),
   builtin: v.boolean(),
   createdAt: TimestampSchema,
   updatedAt: TimestampSchema,
