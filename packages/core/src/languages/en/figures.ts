@@ -6,7 +6,7 @@ export const figures: FigureLexicon = {
   hasDotOrdinals: false,
   hasCompoundNumbers: false,
   lookalikes:
-    'one first second third may march jan mar mon wed sat sun to fire once due seize cent sex elf otto tres dos time real pond mill set out ago man fin gen an med over a al par pro tot',
+    'half one first second third may march jan mar mon wed sat sun to fire once due seize cent sex elf otto tres dos time real pond mill set out ago man fin gen an med over a al par pro tot',
   tables: {
     cardinal:
       '0=zero one two three four five six seven eight nine ten eleven twelve|a_dozen thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty 30=thirty 40=forty 50=fifty 60=sixty 70=seventy 80=eighty 90=ninety 100=hundred|a_hundred 1000=thousand|a_thousand 1000000=a_million 1000000000=a_billion 0.5=and_a_half|half_a|half_an 6=half_a_dozen 24=two_dozen 250000=a_quarter_of_a_million',
@@ -20,7 +20,8 @@ export const figures: FigureLexicon = {
       '1=january|jan. february|feb. march|mar. april|apr. may june|jun. july|jul. august|aug. september|sep.|sept. october|oct. november|nov. december|dec.',
     weekday:
       '1=monday|mondays|mon. tuesday|tuesdays|tue.|tues. wednesday|wednesdays|wed. thursday|thursdays|thu.|thur.|thurs. friday|fridays|fri. saturday|saturdays|sat sunday|sundays|sun',
-    period: 'Q=quarter|qtr H=half W=week|wk.|cw FY=fiscal|fiscal_year|financial_year',
+    period:
+      'Q=quarter|qtr H=half|half_of_the_year|half_year W=week|wk.|cw FY=fiscal|fiscal_year|financial_year',
     bound:
       'about=about|around|approximately|approx.|roughly|circa|c.|nearly|almost|some|estimated|estimated_at|close_to|exceed|exceeds|exceeded|exceeding|within above=over|above|more_than|greater_than|at_least|minimum|min.|minimum_of below=under|below|less_than|fewer_than|at_most|up_to|maximum|max.|maximum_of',
     rateStem:
@@ -43,6 +44,7 @@ export const figures: FigureLexicon = {
     negation: 'not no never cannot',
     dateArticle: 'the',
     monthLeader: 'in until since end early late mid by for of from',
+    periodArticle: 'the',
     periodBlocker: 'this last next each every per a that',
     clockSuffix: "o'clock",
     accountingLeader: 'result income profit earnings net variance margin flow was were is of at to',

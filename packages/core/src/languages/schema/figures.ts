@@ -54,6 +54,8 @@ export interface FigureLists {
   dateArticle?: WordList;
   /** Words after which a lookalike month is a month. */
   monthLeader: WordList;
+  /** An article that "third quarter" takes and "Q3" does not. */
+  periodArticle?: WordList;
   /** Words after which "week 3" is not a week number. */
   periodBlocker: WordList;
   clockPrefix?: WordList;

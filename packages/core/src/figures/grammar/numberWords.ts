@@ -1,0 +1,115 @@
+import type { Match, TokenStream } from './tokenStream';
+
+const MIN_COMPOUND_LENGTH = 6;
+const MAX_COMPOUND_LENGTH = 80;
+const HALF = 0.5;
+const AND = -1;
+
+/** A number in words as read so far: `total` is its completed thousands, `group` the rest. */
+interface Sum {
+  total: number;
+  group: number;
+  lastScale: number;
+}
+
+/** The values in one word or phrase, with `AND` for a conjunction. */
+interface NumberWord extends Omit<Match, 'value'> {
+  values: number[];
+}
+
+function splitCompound(stream: TokenStream, word: string): number[] | null {
+  if (word.length < MIN_COMPOUND_LENGTH || word.length > MAX_COMPOUND_LENGTH) return null;
+  const { compoundPatterns, terms } = stream.vocabulary;
+  for (const pattern of compoundPatterns) {
+    const values = word.match(pattern)?.map((morpheme) => {
+      const cardinal = terms
+        .get(morpheme)
+        ?.find(({ role, tokens }) => role === 'cardinal' && tokens.length === 1);
+      return cardinal ? Number(cardinal.value) : AND;
+    });
+    if (values) return values;
+  }
+  return null;
+}
+
+function readNumberWord(stream: TokenStream, index: number, isFirst: boolean): NumberWord | null {
+  const { type, text } = stream.getToken(index);
+  if (type !== 'word') return null;
+  const cardinal = stream.matchTerm(index, 'cardinal');
+  if (cardinal) return { ...cardinal, values: [Number(cardinal.value)] };
+  const values = splitCompound(stream, text);
+  if (values) return { values, next: index + 1 };
+  if (isFirst) return null;
+  const scale = text.length > 2 && stream.matchTerm(index, 'scale');
+  if (scale) return { values: [10 ** Number(scale.value)], next: scale.next };
+  return stream.matchTerm(index, 'conjunction') && { values: [AND], next: index + 1 };
+}
+
+function multiplySum({ total, group, lastScale }: Sum, scale: number): Sum | null {
+  if (scale === 100) return group < 100 ? { total, group: (group || 1) * 100, lastScale } : null;
+  if (scale === lastScale) return null;
+  const product = scale > lastScale ? (total + group) * scale : total + (group || 1) * scale;
+  return Number.isSafeInteger(product) ? { total: product, group: 0, lastScale: scale } : null;
+}
+
+/** Returns null when `value` cannot continue the number, as the "three" of "two three" cannot. */
+function addValue(sum: Sum, value: number, allowsUnitsFirst: boolean): Sum | null {
+  const { total, group, lastScale } = sum;
+  if (value >= 100 && Number.isInteger(Math.log10(value))) return multiplySum(sum, value);
+  if (value === HALF && total > 0 && group === 0) return { ...sum, total: total + lastScale / 2 };
+  const isYear = total === 0 && group === 20 && value >= 10 && value <= 30;
+  if (isYear) return { ...sum, group: 2000 + value };
+
+  const tens = group % 100;
+  const isValid =
+    group === 0 ||
+    (value === HALF && Number.isInteger(group)) ||
+    (tens === 0 && value < 100) ||
+    (tens >= 20 && tens % 10 === 0 && value < (tens === 60 || tens === 80 ? 20 : 10)) ||
+    (allowsUnitsFirst && tens < 10 && value >= 20 && value < 100);
+  return isValid ? { ...sum, group: group + value } : null;
+}
+
+function readInteger(stream: TokenStream, first: number): Match | null {
+  let match: Match | null = null;
+  let matchBeforeConjunction: Match | null = null;
+  let sum: Sum | null = { total: 0, group: 0, lastScale: Infinity };
+  let previousValue = AND;
+
+  let word = readNumberWord(stream, first, true);
+  for (; word; word = readNumberWord(stream, word.next, false)) {
+    for (const value of word.values) {
+      const followsConjunction = previousValue === AND;
+      if (previousValue === 0 || (value === AND && followsConjunction)) return match;
+      if (value === AND) matchBeforeConjunction = match;
+      else if (match && (value === 0 || (followsConjunction && sum.group === 20 && value > 9)))
+        return match;
+      else sum = addValue(sum, value, followsConjunction && word.values.length > 1);
+      // In "two million and three million", "three" begins the second number.
+      if (!sum) return value >= 100 ? (matchBeforeConjunction ?? match) : match;
+      previousValue = value;
+    }
+    if (previousValue === AND) continue;
+    const value = sum.total + sum.group;
+    const doubt: Match['doubt'] = match ? undefined : word.doubt;
+    match = { value: String(value), next: word.next, doubt: value === HALF ? 'article' : doubt };
+  }
+  return match;
+}
+
+/** Reads "twenty-five", "vierundzwanzig" or "four point two" as a decimal string. */
+export function readNumberWords(stream: TokenStream, first: number): Match | null {
+  const integer = readInteger(stream, first);
+  const point =
+    integer && integer.doubt !== 'article' && stream.matchTerm(integer.next, 'decimalPoint');
+  if (!point) return integer;
+
+  let fraction = '';
+  let next = point.next;
+  let digits = stream.matchTerm(next, 'cardinal');
+  for (; digits && /^1?\d$/.test(digits.value); digits = stream.matchTerm(next, 'cardinal')) {
+    fraction += digits.value;
+    next = digits.next;
+  }
+  return fraction ? { value: `${integer.value}.${fraction}`, next } : integer;
+}

@@ -1,0 +1,125 @@
+import type { Language } from '../../records';
+import type { Bound, ParsedFigure } from '../figure';
+import { readRate } from './amountSuffix';
+import { readOrdinal } from './number';
+import { readNumberWords } from './numberWords';
+import { readFigure } from './readFigure';
+import { TokenStream } from './tokenStream';
+import { getVocabulary, type Role } from './vocabulary';
+
+const NOUN_STEM_LENGTH = 5;
+const NEGATION_DISTANCES = [1, 2, 3];
+const OPENING_ROLES = new Set<Role>([
+  'cardinal',
+  'ordinal',
+  'currency',
+  'month',
+  'weekday',
+  'period',
+  'bound',
+  'minus',
+  'rangeBetween',
+  'clockPrefix',
+  'idiom',
+]);
+
+interface ScanResult {
+  /** In text order, without overlaps. None crosses a line break. */
+  figures: ParsedFigure[];
+  /** Figures that appear when a line break is read as a space, as hard-wrapped notes require. */
+  wrappedFigures: ParsedFigure[];
+}
+
+/** A fast filter that keeps the readers off most words. */
+function canBeginFigure(stream: TokenStream, index: number): boolean {
+  const { type, text } = stream.getToken(index);
+  if (type === 'number' || type === 'url' || text === '(') return true;
+  const terms = stream.vocabulary.terms.get(text);
+  if (terms?.some(({ role }) => OPENING_ROLES.has(role)) || stream.continuesWord(index + 1))
+    return true;
+  return stream.vocabulary.compoundPatterns.length > 0 && readNumberWords(stream, index) !== null;
+}
+
+function readBound(stream: TokenStream, index: number): (Bound & { next: number }) | null {
+  const match = stream.matchTerm(index, 'bound');
+  if (!match) return null;
+  const { type, text, gap } = stream.getToken(index);
+  // ">" also marks a Markdown quote and ends an arrow.
+  const isQuote = gap === 'lineBreak' && !stream.isAttached(match.next);
+  if (text === '>' && (isQuote || /[-=>\d]$/.test(stream.getToken(index - 1).text))) return null;
+  const isNegated = NEGATION_DISTANCES.some((distance) =>
+    stream.matchTerm(index - distance, 'negation'),
+  );
+  return {
+    direction: isNegated ? 'about' : match.value,
+    symbol: type === 'symbol' && !isNegated ? stream.getSpan(index, match.next).text : null,
+    next: match.next,
+  };
+}
+
+/** "-12 open" is a bullet, not a negative number, when the next or previous line begins alike. */
+function hasBulletHyphen({ text }: TokenStream, { start }: ParsedFigure): boolean {
+  const previousLineStart = text.lastIndexOf('\n', start - 2) + 1;
+  const nextLineStart = text.indexOf('\n', start) + 1;
+  return [previousLineStart, nextLineStart].some(
+    (lineStart) => lineStart !== start && /^-\S/.test(text.slice(lineStart, lineStart + 2)),
+  );
+}
+
+function addContext(stream: TokenStream, first: number, figure: ParsedFigure): void {
+  const noun = stream.getToken(
+    stream.skipTerm(stream.skipSymbol(figure.next, '.'), 'unitModifier'),
+  );
+  figure.noun = figure.unit || (noun.type === 'word' ? noun.text.slice(0, NOUN_STEM_LENGTH) : '');
+  figure.rate = readRate(stream, figure.next);
+  if (
+    figure.kind === 'period' &&
+    readOrdinal(stream, first) &&
+    stream.matchTerm(first - 1, 'periodArticle')
+  ) {
+    figure.articleStart = stream.getToken(first - 1).start;
+  }
+  const { text, gap } = stream.getToken(first);
+  if (text === '-' && gap === 'lineBreak' && hasBulletHyphen(stream, figure)) {
+    const unsigned = readFigure(stream, first + 1);
+    if (unsigned) figure.shortForms = [unsigned];
+  }
+}
+
+/** Finds all figures in one pass, doubtful ones and identifiers included. */
+export function scanFigures(text: string, languages: readonly Language[]): ScanResult {
+  const stream = new TokenStream(text, getVocabulary(languages));
+  const result: ScanResult = { figures: [], wrappedFigures: [] };
+
+  let index = 0;
+  for (let token = stream.tokens[0]; token; token = stream.tokens[index]) {
+    stream.lastVisibleLine = token.line;
+    if (!canBeginFigure(stream, index)) {
+      index += 1;
+      continue;
+    }
+    const idiom = stream.matchTerm(index, 'idiom');
+    if (idiom && !stream.continuesWord(idiom.next)) {
+      index = idiom.next;
+      continue;
+    }
+    const bound =
+      stream.continuesWord(index + 1) && token.text.length === 1 ? null : readBound(stream, index);
+    const first = bound?.next ?? index;
+    const figure = readFigure(stream, first);
+    if (figure) {
+      if (bound) figure.bound = bound;
+      addContext(stream, first, figure);
+      result.figures.push(figure);
+    }
+    index = figure?.next ?? Math.max(first, index + 1);
+
+    // Up to two tokens, as in "3 de\nagosto", can stand between a partial figure and the break.
+    if (stream.tokens[index + 2]?.line === token.line) continue;
+    stream.lastVisibleLine += 1;
+    const wrapped = readFigure(stream, first);
+    if (wrapped && stream.getToken(wrapped.next - 1).line > token.line)
+      result.wrappedFigures.push(wrapped);
+  }
+  return result;
+}

@@ -1,0 +1,73 @@
+export interface Token {
+  type: 'number' | 'word' | 'symbol' | 'url' | 'none';
+  /** In lower case, with one kind of apostrophe and one kind of dash. */
+  text: string;
+  start: number;
+  end: number;
+  /** What separates this token from the previous one. */
+  gap: 'none' | 'hyphen' | 'space' | 'wideSpace' | 'lineBreak';
+  line: number;
+}
+
+const TOKEN =
+  /(https?:\/\/[^\s)\]>]*[^\s)\]>.,;:!?*])|(\d+(?:[.,]\d+|['’]\d{3}(?!\d)){0,8}|(?<![^\s$€£(+~-])\.\d+|\p{N})|([\p{L}\p{M}]+)|[^\s\u200b\u2060]/gu;
+const DASH = /[‐‑‒–—]/;
+const COMMA_LIST = /^\d+(?:,\d+){2,}$/;
+const COMMA_GROUPS = /^\d{1,3}(?:,\d{3})+$/;
+const COMMA_LIST_ITEM = /\d+|,/g;
+const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/g;
+
+function normalizeSymbol(symbol: string): string {
+  if (symbol === '’') return "'";
+  return DASH.test(symbol) ? '-' : symbol;
+}
+
+/** Splits `text` into tokens. The hyphen of "9-month" or "twenty-five" is a gap, not a token. */
+export function tokenize(text: string): Token[] {
+  const tokens: Token[] = [];
+  const isComposed = text === text.normalize();
+  let line = 0;
+  let previousEnd = 0;
+
+  const readGap = (start: number): Token['gap'] => {
+    if (tokens.length === 0) return 'lineBreak';
+    if (start === previousEnd) return 'none';
+    const whitespace = text.slice(previousEnd, start);
+    if (whitespace === ' ') return 'space';
+    const lineBreakCount = whitespace.match(LINE_BREAK)?.length ?? 0;
+    line += lineBreakCount;
+    if (lineBreakCount > 0) return 'lineBreak';
+    return whitespace.length > 1 || whitespace === '\t' ? 'wideSpace' : 'space';
+  };
+
+  const addToken = (type: Token['type'], tokenText: string, start: number, end: number) => {
+    let gap = readGap(start);
+    if (type === 'word' && gap === 'none' && endsWithJoiningHyphen(tokens)) {
+      tokens.pop();
+      gap = 'hyphen';
+    }
+    tokens.push({ type, text: tokenText, start, end, gap, line });
+    previousEnd = end;
+  };
+
+  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
+    const { 0: raw, 1: url, 2: number, 3: word, index: start } = match;
+    const end = start + raw.length;
+    if (word) addToken('word', (isComposed ? word : word.normalize()).toLowerCase(), start, end);
+    else if (url) addToken('url', url, start, end);
+    else if (!number) addToken('symbol', normalizeSymbol(raw), start, end);
+    else if (!COMMA_LIST.test(raw) || COMMA_GROUPS.test(raw)) addToken('number', raw, start, end);
+    else {
+      for (const { 0: item, index } of raw.matchAll(COMMA_LIST_ITEM)) {
+        const itemStart = start + index;
+        addToken(item === ',' ? 'symbol' : 'number', item, itemStart, itemStart + item.length);
+      }
+    }
+  }
+  return tokens;
+}
+
+function endsWithJoiningHyphen(tokens: Token[]): boolean {
+  const hyphen = tokens.at(-1);
+  return hyphen?.text === '-' && hyphen.gap === 'none' && !/[-:*(]/.test(tokens.at(-2)?.text ?? '');
+}
