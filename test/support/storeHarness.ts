@@ -83,6 +83,7 @@ export class StoreHarness {
     appVersion: '1.0.0',
     regionCode: null,
     generateUuid: randomUUID,
+    setAppearance: () => {},
     openSettings: async () => {},
     acquireWakeLock: () => {
       this.wakeLockCount += 1;

@@ -1,6 +1,6 @@
 import { MemoryKeyValueStore } from '../../../../test/support/memoryKeyValueStore';
 import { buildDraft, buildFullLibrary, seedStorage } from '../../../../test/support/recordBuilders';
-import { Database, WRITE_RETRY_MS } from './database';
+import { AUTOSAVE_IDLE_MS, Database, WRITE_RETRY_MS } from './database';
 import { isChunkKey } from './format';
 import { getLoadedLibrary, loadLibrary, putLibrary } from './library';
 
@@ -173,7 +173,7 @@ describe('unreadable data', () => {
       database.tables.memos.putRecordsLast([buildDraft()]);
       store.unreadableKeys.clear();
       await database.open();
-      await database.save();
+      await jest.advanceTimersByTimeAsync(AUTOSAVE_IDLE_MS);
       expect(getContents(await openDatabase(store)).memos).toHaveLength(8);
     },
   );

@@ -48,6 +48,9 @@ export class Database {
     this.tableList = Object.values(this.tables);
     this.committer = new Committer(keyValueStore, () => this.isWritable());
     for (const table of this.tableList) table.subscribe(() => this.publishStatus());
+    this.status.subscribe((_status, previousStatus) => {
+      if (previousStatus === 'unreadable') this.scheduleSave();
+    });
   }
 
   /** Reads every root and the newest memos. A later call retries failed reads. Never rejects. */
