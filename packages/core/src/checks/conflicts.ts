@@ -13,6 +13,8 @@ const MAX_LABEL_WORD_COUNT = 2;
 /** In characters: a correction cue further from a figure belongs to something else. */
 const MAX_CUE_DISTANCE = 30;
 const MAX_REPLACEMENT_DISTANCE = 2;
+/** A correction shortens its subject: "Halden deal worth 380k", then "Halden actually 400k". */
+const MAX_EXTRA_STEM_COUNT = 2;
 
 function isAlternative(figure: Figure, other: Figure): boolean {
   // A correction often omits the currency.
@@ -74,9 +76,10 @@ function isCorrectedBy(
   const [periodKeys, otherPeriodKeys] = [getPeriodKeys(origin), getPeriodKeys(other)];
   if (periodKeys && otherPeriodKeys && periodKeys !== otherPeriodKeys) return false;
   const [subject, otherSubject] = [getFigureSubject(origin), getFigureSubject(other)];
-  if (Math.max(getCoverage(otherSubject, subject), getCoverage(subject, otherSubject)) === 1) {
+  const isSubset =
+    Math.max(getCoverage(otherSubject, subject), getCoverage(subject, otherSubject)) === 1;
+  if (isSubset && Math.abs(subject.length - otherSubject.length) <= MAX_EXTRA_STEM_COUNT)
     return true;
-  }
   // "sorry, 4.4M" names no subject, so it corrects the nearest figure before it.
   const hasSubject = getSubject(other.clause).some(
     ({ start }) => origin.figure.end <= start && start < other.figure.start,

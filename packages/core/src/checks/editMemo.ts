@@ -4,7 +4,14 @@ import type { CheckedMemo, Flag, MemoContent } from '../records';
 import { splitSentences } from '../text';
 import { fillEmptyPassages } from './checkMemo';
 import { flagMemo, getModelFlags, repeatCorrections } from './flagMemo';
-import { capitalizeSentence, getPassages, mapPassages, mapSentences, replaceAt } from './passages';
+import {
+  capitalizeSentence,
+  getPassages,
+  LIST_MARKER,
+  mapPassages,
+  mapSentences,
+  replaceAt,
+} from './passages';
 import { isInSentence } from './readMemo';
 import { getFlagClaim } from './resolutions';
 
