@@ -88,8 +88,9 @@ export function createServerEngine(url: string): Engine {
 
   return {
     async getStatus() {
-      const response = await sendRequest('/v1/models').catch(() => null);
-      return response?.ok ? 'available' : 'notReady';
+      const response = await sendRequest('/health').catch(() => null);
+      // 503 means that the model is loading. A server without this path answers 404.
+      return response && response.status !== 503 ? 'available' : 'notReady';
     },
     downloadModel: async () => {},
     getCapabilities: async () => ({

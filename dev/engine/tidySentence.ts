@@ -3,31 +3,32 @@ import type { Language } from '@preread/core/records';
 export type Rewrite = readonly [pattern: RegExp, replacement: string];
 
 const MARKUP_REWRITES: readonly Rewrite[] = [
-  [/!?\[([^\]]*)\]\([^)]*\)?/g, '$1'],
-  [/^\[[^\]]{1,60}\] /, ''],
-  [/:? ?[(<]?(?:https?:\/\/|www\.)[^\s)>]*[^\s)>.,][)>]?/g, ''],
-  [/<\/?[a-z][^>]*>|\{[^}]*\}/gi, ' '],
-  [/\p{Extended_Pictographic}|\u200d|\ufe0f|(?<= )[:;]-?[()DP](?= |$)|[*`]|~~|__/gu, ''],
-  [/^(?:[-•–|>\s]|\(?(?:\d{1,2}|\p{L})\) |A: )+(?!\d)/u, ''],
+  [/!?\[([^\]]*)\]\([^)]*\)?/g, '$1'], // Markdown link
+  [/^\[[^\]]{1,60}\] /, ''], // speaker tag
+  [/:? ?[(<]?(?:https?:\/\/|www\.)[^\s)>]*[^\s)>.,][)>]?/g, ''], // URL
+  [/\p{Extended_Pictographic}|\p{Emoji_Modifier}|\u200d|\ufe0f| [:;]-?[()DP](?= |$)/gu, ''],
+  [/[*`]|~~|__/g, ''],
+  [/^(?:[-•–] |\(?(?:\d{1,2}|\p{L})\) )+/u, ''], // list mark
   [/ ?[-=]+> ?/g, ' → '],
 ];
 
+const OPENING_FILLER = String.raw`so(?! far)|okay|ok|well|and|but|or|also|then|yes|oh|alright|anyway|(?:no|right|now|again|otherwise|however|for example)(?=,)`;
+
 const ENGLISH_SPEECH_REWRITES: readonly Rewrite[] = [
-  [/,? ?\b(?:u+[mh]+|erm|mm-hmm|hmm+|yeah|basically)\b,?/gi, ''],
-  [/, (?:like|you know|I mean|I guess|right|well)(?:,|(?=[.?]))/gi, ''],
-  [
-    /^(?:[,\s]*\b(?:so(?! far)|okay|ok|well|and|but|also|then|yes|oh|right,|alright|anyway)(?![\w-]))+,?/i,
-    '',
-  ],
-  [/\b((?:[a-z']+ +){1,3}?)\1+/gi, '$1'],
+  [/^\d\. /, ''],
+  [/,? ?\b(?:[Uu]+[mh]+|erm|[Mm]m-hmm|[Hh]mm+|[Yy]eah|[Bb]asically)\b,?/g, ''],
+  [/, (?:like|you know|I mean|I guess|I think|right|well)(?:,|(?=[.?]))/gi, ''],
+  [new RegExp(String.raw`^(?:[,\s]*\b(?:${OPENING_FILLER})(?![\w-]))+,?`, 'i'), ''],
+  [/\b((?:[a-z']+ ){0,2}[a-z']+)(?:,? \1\b(?!['-]))+/gi, '$1'], // repeated words
+  [/\b(the|a|an|of|with|to|can|will|some|and|different|about),/g, '$1'], // pause as a comma
 ];
 
 const SPACING_REWRITES: readonly Rewrite[] = [
   [/\(\s*\)/g, ''],
   [/\s+/g, ' '],
+  [/ ?!+/g, '.'],
   [/ ([,.])(?= |$)/g, '$1'],
-  [/^[,.;:\s]+|[,;:\s]+$/g, ''],
-  [/!+/g, '.'],
+  [/^[,.;:→\s]+|[,;:\s]+$/g, ''],
 ];
 
 export function applyRewrites(text: string, rewrites: readonly Rewrite[]): string {
@@ -39,7 +40,9 @@ export function applyRewrites(text: string, rewrites: readonly Rewrite[]): strin
 
 /** Leaves a word such as "iOS" or "example.org" as it is. */
 export function capitalizeSentence(text: string): string {
-  return text.replace(/^\p{Ll}(?![\p{Ll}]*(?:\p{Lu}|\.\p{L}))/u, (letter) => letter.toUpperCase());
+  return text.replace(/(?<=^|\? )\p{Ll}(?!\p{Ll}*(?:\p{Lu}|\.\p{L}))/gu, (letter) =>
+    letter.toUpperCase(),
+  );
 }
 
 /** The author's words as a sentence: no markup, link, speaker tag or filler sound. */

@@ -1,8 +1,12 @@
 import { ModelError } from '@preread/core/model';
 import { describeModelError } from '@preread/core/tasks';
+import { runGuardCommand } from './guard';
 import { runWriteCommand } from './write';
 
-const COMMANDS = new Map<string, (args: string[]) => unknown>([['write', runWriteCommand]]);
+const COMMANDS = new Map<string, (args: string[]) => unknown>([
+  ['write', runWriteCommand],
+  ['guard', runGuardCommand],
+]);
 
 async function runCommand([commandName = '', ...args]: string[]): Promise<void> {
   const command = COMMANDS.get(commandName);

@@ -9,7 +9,7 @@ export function chooseLineNumbers({ instructions, blocks, slots, language }: Par
   const statements = readStatements(blocks[0]?.lines ?? [], language);
   for (const statement of sortByScore(statements).slice(0, maxLineCount)) {
     if (statement.score > 0) {
-      lineNumbers[chooseSection(statement, slots)]?.push(statement.lineIndex + 1);
+      lineNumbers[chooseSection(statement, slots).index]?.push(statement.lineIndex + 1);
     }
   }
   return lineNumbers.map((numbers) => numbers.join(','));

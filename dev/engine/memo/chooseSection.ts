@@ -1,7 +1,8 @@
 import { getSectionRoles, type SectionRole } from '@preread/core/formats';
 import { getKeywords } from '@preread/core/notes';
 import type { ParsedSlot } from '../parsePrompt';
-import { hasAmount, type Statement } from './statements';
+import { hasAmount } from './scoreStatement';
+import type { Statement } from './statements';
 import { findTopics } from './vocabulary';
 
 /** A short label such as "Risk:" at the start of a line. */
@@ -25,13 +26,15 @@ function getRoleEvidence(statement: Statement): Evidence[] {
     [labelRole, labelRole !== 'other', 6],
     [headingRole, headingRole !== 'other', 3],
     ['summary', topics.has('status'), 8],
-    ['ask', cues.has('ask'), isSpeech ? 2 : 5],
+    ['ask', cues.has('ask'), isSpeech ? 2 : 6],
     ['ask', cues.has('decision') && !cues.has('uncertainty'), 2],
     ['recommendation', topics.has('recommendation'), 8],
     ['options', topics.has('options'), 4],
     ['feedback', topics.has('feedback'), 4],
-    ['risk', cues.has('risk'), 3.5],
-    ['risk', cues.has('ask'), 2],
+    ['risk', cues.has('risk'), 4],
+    ['risk', /^(?:We )?(?:lost|missed) /i.test(text), 3],
+    ['risk', cues.has('ask') && !isSpeech, 2],
+    ['risk', labelRole === 'ask', 3],
     ['risk', topics.has('finding'), 3],
     ['risk', cues.has('uncertainty') || cues.has('negation'), 1],
     ['figures', hasAmount(statement), 1.8],
@@ -39,12 +42,12 @@ function getRoleEvidence(statement: Statement): Evidence[] {
     ['figures', hasAmount(statement) && cues.has('metric'), 1.8],
     ['progress', topics.has('progress'), 3],
     ['progress', cues.has('decision') && !cues.has('uncertainty'), 2],
-    ['nextSteps', topics.has('outlook'), 3],
+    ['nextSteps', topics.has('outlook') || topics.has('dueDate'), 2.6],
     ['nextSteps', cues.has('action') || cues.has('deadline'), 2.2],
     ['nextSteps', cues.has('tentative') && figures.some(({ kind }) => kind === 'date'), 2],
     ['nextSteps', cues.has('tentative') && topics.has('outlook'), 1],
-    ['ask', cues.has('action') && !topics.has('progress'), 1.5],
-    ['context', topics.has('assumption') || text.includes('?'), 2],
+    ['ask', cues.has('action') && !topics.has('progress'), 0.9],
+    ['context', topics.has('openTopic') || text.includes('?'), 2],
     // A statement with no evidence goes to the most general section that the format has.
     ['context', true, 0.5],
     ['progress', true, 0.4],
@@ -53,8 +56,8 @@ function getRoleEvidence(statement: Statement): Evidence[] {
   ];
 }
 
-/** The index of the slot that suits `statement` best, by role and by shared words. */
-export function chooseSection(statement: Statement, slots: readonly ParsedSlot[]): number {
+/** The slot that suits `statement` best, by role and by shared words. */
+export function chooseSection(statement: Statement, slots: readonly ParsedSlot[]) {
   const languages = [statement.language];
   const evidence = getRoleEvidence(statement);
   const words = new Set([
@@ -79,5 +82,6 @@ export function chooseSection(statement: Statement, slots: readonly ParsedSlot[]
         : 2 * Math.floor(labelShare);
     return roleScore + wordScore;
   });
-  return scores.indexOf(Math.max(...scores));
+  const bestScore = Math.max(...scores);
+  return { index: scores.indexOf(bestScore), hasEvidence: bestScore > 1 };
 }

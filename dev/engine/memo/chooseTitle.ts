@@ -1,46 +1,48 @@
-import { countWords } from '@preread/core/text';
-import { capitalizeSentence } from '../tidySentence';
-import { hasAmount, type Statement } from './statements';
+import { countWords, splitSentences } from '@preread/core/text';
+import { applyRewrites, capitalizeSentence } from '../tidySentence';
+import { HEADLINE_REWRITES } from './englishRewrites';
+import { hasAmount } from './scoreStatement';
+import type { Statement } from './statements';
 
-const MIN_TITLE_WORDS = 4;
-const MAX_TITLE_WORDS = 15;
+const MIN_TITLE_WORDS = 5;
+const PREFERRED_MAX_TITLE_WORDS = 14;
+const MAX_TITLE_WORDS = 24;
 const VARIANT_COUNT = 3;
-const CLAUSE_BOUNDARY_PATTERN = /; | \(| [-–—] |(?<=\p{Ll}{4}|\))\. |, (?=\p{Ll}|\p{Lu}{2})/gu;
+const CLAUSE_BOUNDARY_PATTERN = /; | \(| [-–—] |, (?=(?:but|which|so|with) )/g;
 
-/** The first clause that can stand alone. A qualified figure keeps its whole sentence. */
+/** The first clause that can stand alone. A qualified figure keeps its whole statement. */
 function getHeadline({ text, cues, language }: Statement): string {
-  const isQualified = cues.has('qualifier') || cues.has('uncertainty');
-  // Outside English, a comma often opens a clause that the sentence needs.
-  const boundary = [...text.matchAll(CLAUSE_BOUNDARY_PATTERN)].find(
-    ({ 0: mark, index }) =>
-      countWords(text.slice(0, index)) >= MIN_TITLE_WORDS &&
-      (mark !== ', ' || (language === 'en' && countWords(text) > MAX_TITLE_WORDS)),
+  const sentence = splitSentences(text)[0]?.text ?? text;
+  const boundary = [...sentence.matchAll(CLAUSE_BOUNDARY_PATTERN)].find(
+    ({ index }) => countWords(sentence.slice(0, index)) >= MIN_TITLE_WORDS,
   );
-  return (isQualified ? text : text.slice(0, boundary?.index)).replace(/\.$/, '');
+  const isQualified = cues.has('qualifier') || cues.has('uncertainty');
+  const clause = (isQualified ? text : sentence.slice(0, boundary?.index)).replace(/\.$/, '');
+  return capitalizeSentence(applyRewrites(clause, language === 'en' ? HEADLINE_REWRITES : []));
 }
 
 function scoreHeadline(statement: Statement, headline: string, isLead: boolean): number {
   const wordCount = countWords(headline);
-  const keepsAmount = hasAmount({
-    figures: statement.figures.filter(({ text }) => headline.includes(text)),
-  });
-  const lengthPenalty = Math.max(0, wordCount - MAX_TITLE_WORDS, MIN_TITLE_WORDS - wordCount);
-  const formPenalty = (headline.match(/[:?→(]/g) ?? []).length;
-  return (
-    statement.score + (isLead ? 6 : 0) + (keepsAmount ? 2 : 0) - 2 * (lengthPenalty + formPenalty)
+  const figures = statement.figures.filter(({ text }) => headline.includes(text));
+  const bonus = (isLead ? 5 : 0) + (hasAmount({ figures }) ? 2 : 0);
+  const lengthPenalty = Math.max(
+    0,
+    wordCount - PREFERRED_MAX_TITLE_WORDS,
+    MIN_TITLE_WORDS - wordCount,
   );
+  const punctuationPenalty = (headline.match(/[:?→(]/g) ?? []).length;
+  return Math.min(statement.score, 3) + bonus - lengthPenalty - punctuationPenalty;
 }
 
-/** A headline from the strongest statement. Each `variant` takes the next strongest. */
-export function chooseTitle(statements: readonly Statement[], lead: Statement, variant: number) {
-  const headlines = statements
-    .map((statement) => {
+/** A headline from the memo's `statements`, the first by preference. A variant takes another. */
+export function chooseTitle(statements: readonly Statement[], variant: number): string {
+  const [best, ...others] = statements
+    .map((statement, index) => {
       const headline = getHeadline(statement);
-      const isLead = statement.lineIndex === lead.lineIndex;
-      return { headline, score: scoreHeadline(statement, headline, isLead) };
+      return { headline, score: scoreHeadline(statement, headline, index === 0) };
     })
     .sort((a, b) => b.score - a.score)
     .slice(0, VARIANT_COUNT);
-  const words = (headlines[variant % headlines.length]?.headline ?? '').split(' ');
-  return capitalizeSentence(words.slice(0, MAX_TITLE_WORDS * 1.5).join(' '));
+  const choice = (variant > 0 && others[(variant - 1) % others.length]) || best;
+  return (choice?.headline ?? '').split(' ').slice(0, MAX_TITLE_WORDS).join(' ');
 }

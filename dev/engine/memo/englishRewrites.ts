@@ -7,21 +7,41 @@ const FIGURE = String.raw`[~$€£]*\d[\d.,]*[\w%/]*(?: months)?`;
 const REPORTED_FIGURE = String.raw`(?=(?:up|down) |${FIGURE}(?:\.$|,? (?:vs|against|up|down|at|unaudited|${SINGULAR_MEASURE})\b))`;
 const CLAUSE_START = String.raw`(?<=^|, )((?:\w+ )?`;
 
+const SUBJECTLESS_VERBS = 'need want shipped signed hired missed lost launched won wasted'.split(
+  ' ',
+);
+
 /** Turns the shorthand of notes into sentences. */
 export const DRAFT_REWRITES: readonly Rewrite[] = [
   [/^Rev\b/, 'Revenue'],
   [new RegExp(`${CLAUSE_START}(?:${SINGULAR_MEASURE})) ${REPORTED_FIGURE}`, 'gi'), '$1 is '],
-  [new RegExp(`${CLAUSE_START}(?:bookings|sales|costs)) ${REPORTED_FIGURE}`, 'gi'), '$1 are '],
+  [new RegExp(`${CLAUSE_START}(?:bookings|sales)) ${REPORTED_FIGURE}`, 'gi'), '$1 are '],
   [/\bvs\.? (plan|target|budget|forecast) (?=[$€£]?\d)/gi, 'against a $1 of '],
-  [/\bvs\.? /gi, 'against '],
+  [/\bvs\.? /gi, 'versus '],
   [/\bw\/ /g, 'with '],
   [/^Approve /, 'We ask you to approve '],
-  [/^(?=(?:Need|Want|Shipped|Signed|Hired|Missed|Lost|Launched|Won) (?!by\b|off\b))/, 'We '],
-  [/, (need|want) /g, '; we $1 '],
+  ...SUBJECTLESS_VERBS.map((verb): Rewrite => [
+    new RegExp(`^${verb} (?!by |off )`, 'i'),
+    `We ${verb} `,
+  ]),
+  [/, need /g, '; we need '],
+  [/, want to /g, ' to '],
+  [/^Meeting (?=\p{Lu})/u, 'I am meeting '],
+  [/, starts /g, ', starting '],
+  [/, costs (?=[$€£]?\d)/g, ', at a cost of '],
+  [new RegExp(`, (?=(?:${SINGULAR_MEASURE}) is )`, 'gi'), '; '],
   [/^(\p{Lu}\p{Ll}+) to (finish|send|deliver|draft|call|review|prepare|confirm) /u, '$1 will $2 '],
   [/(?<!\b(?:is|are|was|were|be|been|still|not)) (blocked|stuck) on /g, ' is $1 on '],
   [/, (?=\p{Lu}\p{Ll}+ (?:is|owns|will) )/gu, '; '],
   [/(?<=\d\w?), (?=(?!and|but|which)(?:[a-z]+ ){2,3}[a-z]+ed\.$)/g, '; '],
+];
+
+/** Drops the words that a headline omits, so that the title is not a copy of a sentence. */
+export const HEADLINE_REWRITES: readonly Rewrite[] = [
+  [/ (?:is|are) (?=[$€£]?\d)/, ' at '],
+  [/ against a (\w+) of (\S+)$/, ' against a $2 $1'],
+  [/^We ask you to approve /, 'Approval sought for '],
+  [/^(?:The|I am) /, ''],
 ];
 
 export const FORMAL_REWRITES: readonly Rewrite[] = [

@@ -6,8 +6,14 @@ import { applyRewrites, type Rewrite } from '../tidySentence';
 import { BOARD_PHRASES, type BoardPhrases } from './boardPhrases';
 import { getSlotRoles } from './chooseSection';
 import { CONCISE_REWRITES, FORMAL_REWRITES } from './englishRewrites';
-import { isRepetitionOf, readStatements, sortByScore, type Statement } from './statements';
-import { formatSection, joinDependentStatements, phraseStatement } from './writeDraft';
+import { phraseStatement } from './phraseStatement';
+import {
+  isRepetitionOf,
+  joinDependentStatements,
+  readStatements,
+  sortByScore,
+  type Statement,
+} from './statements';
 
 const ASIDE_PATTERN = / \([^()]*\)|(?:; |, (?!\d)| because | so that )[^,;]*[^,;.?](?=\.$)/;
 const MIN_CLAUSE_WORDS = 4;
@@ -15,7 +21,7 @@ const MIN_CLAUSE_WORDS = 4;
 /** The statements of each slot's section, in the exact words of the memo. */
 function readSections({ blocks, slots, language }: ParsedPrompt): Statement[][] {
   const lines = (blocks[0]?.lines ?? []).flatMap(({ text, heading }) =>
-    splitSentences(text.replace(/^• /, '')).map((sentence, index) => ({
+    splitSentences(text).map((sentence, index) => ({
       text: sentence.text,
       heading,
       followsPreviousLine: index > 0,
@@ -32,9 +38,14 @@ function readSections({ blocks, slots, language }: ParsedPrompt): Statement[][] 
   );
 }
 
-function formatSections(sections: readonly Statement[][], { slots }: ParsedPrompt): string[] {
-  const roles = getSlotRoles(slots);
-  return sections.map((section, index) => formatSection(section, roles[index]));
+/** Keeps the memo's own line breaks. */
+function formatSections(sections: readonly Statement[][]): string[] {
+  return sections.map((section) =>
+    section
+      .map(({ text, followsPreviousLine }) => (followsPreviousLine ? ' ' : '\n') + text)
+      .join('')
+      .trim(),
+  );
 }
 
 function rewriteEnglish(sections: Statement[][], rewrites: readonly Rewrite[]): Statement[][] {
@@ -80,16 +91,13 @@ function shortenSections(sections: Statement[][], maxWords: number): Statement[]
 export function tightenSections(prompt: ParsedPrompt): string[] {
   const sections = readSections(prompt);
   const maxWords = countSectionWords(sections) * 0.97;
-  return formatSections(
-    shortenSections(rewriteEnglish(sections, CONCISE_REWRITES), maxWords),
-    prompt,
-  );
+  return formatSections(shortenSections(rewriteEnglish(sections, CONCISE_REWRITES), maxWords));
 }
 
 export function halveSections(prompt: ParsedPrompt): string[] {
   const sections = rewriteEnglish(readSections(prompt), CONCISE_REWRITES);
   const maxWords = prompt.slots.reduce((wordCount, slot) => wordCount + (slot.maxWords ?? 0), 0);
-  return formatSections(shortenSections(sections, maxWords), prompt);
+  return formatSections(shortenSections(sections, maxWords));
 }
 
 function addLeadIn(statement: Statement | undefined, phrase: keyof BoardPhrases): void {
@@ -106,7 +114,7 @@ export function raiseRegister(prompt: ParsedPrompt): string[] {
     sections[askIndex]?.find(({ cues }) => cues.has('ask')),
     'forDecision',
   );
-  return formatSections(sections, prompt);
+  return formatSections(sections);
 }
 
 /** Ranks the risks, names the main one, and adds the strongest that only the notes held. */
@@ -115,8 +123,7 @@ export function sharpenRisks(prompt: ParsedPrompt): string[] {
   const [omittedRisk] = sortByScore(readStatements(prompt.blocks[1]?.lines ?? [], prompt.language))
     .filter(({ score, cues, topics }) => score > 1 && cues.has('risk') && !topics.has('reference'))
     .filter((risk) => !sections.flat().some((other) => isRepetitionOf(risk, other)));
-  if (omittedRisk)
-    sections[0]?.push({ ...omittedRisk, text: phraseStatement(omittedRisk, 'risk') });
+  if (omittedRisk) sections[0]?.push(phraseStatement(omittedRisk, 'risk'));
 
   const rankedSections = sections.map(sortByScore);
   const isRiskSection = getSlotRoles(prompt.slots)[0] === 'risk';
@@ -124,7 +131,5 @@ export function sharpenRisks(prompt: ParsedPrompt): string[] {
     rankedSections[0]?.find(({ cues }) => isRiskSection || cues.has('risk')),
     'mainRisk',
   );
-  return rankedSections.map((section) =>
-    section.map(({ text }) => (section.length > 1 ? `• ${text}` : text)).join('\n'),
-  );
+  return rankedSections.map((section) => section.map(({ text }) => text).join('\n'));
 }

@@ -4,6 +4,7 @@ import type { Language } from '@preread/core/records';
 import { countWords } from '@preread/core/text';
 import type { ParsedLine } from '../parsePrompt';
 import { tidySentence } from '../tidySentence';
+import { scoreStatement } from './scoreStatement';
 import { findTopics, type Topic } from './vocabulary';
 
 /** A line of the prompt as a sentence, with what the rules know about it. */
@@ -21,43 +22,8 @@ export interface Statement extends ParsedLine {
 }
 
 const SPEAKER_PATTERN = /^\[([^\]]{1,60})\] /;
-/** Code, a label, a table row, or text with markup or a long identifier left in it. */
-const NON_PROSE_PATTERN = /^`|:$|[|\\{}<>]|\S{40}/;
-const MAX_WORD_COUNT = 45;
-
-export function hasAmount({ figures }: Pick<Statement, 'figures'>): boolean {
-  return figures.some(
-    ({ kind, text }) =>
-      kind === 'money' || kind === 'percent' || (kind === 'quantity' && /\d./.test(text)),
-  );
-}
-
-function hasBalancedMarks(text: string): boolean {
-  const countMatches = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
-  return countMatches(/\(/g) === countMatches(/\)/g) && countMatches(/["“”„«»]/g) % 2 === 0;
-}
-
-/** From 0 to 1: how well the statement would read on its own in a memo. */
-function getReadability(statement: Statement, sourceText: string): number {
-  const { text, heading, wordCount, isSpeech, cues, topics, figures, keywords } = statement;
-  const hasMoney = figures.some(({ kind }) => kind === 'money');
-  const isProcedure = topics.has('procedure') || findTopics(heading ?? '').has('attendance');
-  const isFragment = wordCount < (isSpeech ? 7 : 3) && !(hasAmount(statement) && !isSpeech);
-  const isNonProse = /^`|:$/.test(sourceText) || NON_PROSE_PATTERN.test(text);
-  if ((isProcedure && !hasMoney) || isFragment || isNonProse || !hasBalancedMarks(text)) return 0;
-
-  const penalties: [isPresent: boolean, factor: number][] = [
-    [wordCount > MAX_WORD_COUNT, 0.3],
-    [wordCount > 28, 0.7],
-    [text.endsWith('?'), 0.4],
-    [/[,;]$/.test(sourceText), 0.3],
-    [isSpeech && !/[.!]$/.test(sourceText), 0.3],
-    [isSpeech && /\b(?:I|me|my|you|your|like|stuff|things?)\b|…|\b[b-z]\b(?<!'.)/.test(text), 0.25],
-    [isSpeech && keywords.size < wordCount * 0.35, 0.4],
-    [cues.has('chatter'), 0.4],
-  ];
-  return penalties.reduce((product, [isPresent, factor]) => product * (isPresent ? factor : 1), 1);
-}
+const MAX_ADDENDUM_WORDS = 7;
+const MAX_JOINED_WORDS = 36;
 
 /** Runs the app's own analysis over `texts`, and returns the lines that each text became. */
 function analyzeTexts(texts: string[], lines: readonly ParsedLine[], language: Language) {
@@ -100,10 +66,36 @@ export function readStatements(lines: readonly ParsedLine[], memoLanguage: Langu
       cues: new Set(noteLines.flatMap(({ cues }) => [...cues])),
       keywords: new Set(noteLines.flatMap(({ keywords }) => [...keywords])),
       topics: findTopics(text),
-      score: Math.max(0, ...noteLines.map(({ importance }) => importance)),
+      score: 0,
     };
-    return { ...statement, score: statement.score * getReadability(statement, line.text) };
+    const importance = Math.max(0, ...noteLines.map((noteLine) => noteLine.importance));
+    return { ...statement, score: scoreStatement(statement, importance, line.text) };
   });
+}
+
+function isDependent({ topics, cues, wordCount, figures, score }: Statement): boolean {
+  const isComment = cues.has('uncertainty') || cues.has('qualifier');
+  const isDetail =
+    score > 0 && (cues.has('owner') || cues.has('decision') || topics.has('explanation'));
+  const isAddendum =
+    (isComment || isDetail) && wordCount <= MAX_ADDENDUM_WORDS && figures.length === 0;
+  return isAddendum || (score > 0 && topics.has('reference'));
+}
+
+/** Joins a sentence such as "Maria owns this." to the one that it refers to. */
+export function joinDependentStatements(statements: readonly Statement[]): Statement[] {
+  const joinedStatements: Statement[] = [];
+  for (const statement of statements) {
+    const { text, wordCount, followsPreviousLine, isSpeech, topics, score } = statement;
+    const previous = followsPreviousLine && !isSpeech ? joinedStatements.at(-1) : undefined;
+    if (previous && previous.wordCount + wordCount <= MAX_JOINED_WORDS && isDependent(statement)) {
+      previous.text += ` ${text}`;
+      previous.wordCount += wordCount;
+    } else {
+      joinedStatements.push({ ...statement, score: topics.has('reference') ? score / 10 : score });
+    }
+  }
+  return joinedStatements;
 }
 
 export function sortByScore(statements: readonly Statement[]): Statement[] {

@@ -1,13 +1,13 @@
 import type { SectionRole } from '@preread/core/formats';
-import { countWords } from '@preread/core/text';
 import type { ParsedPrompt, ParsedSlot } from '../parsePrompt';
-import { applyRewrites, capitalizeSentence, tidySentence } from '../tidySentence';
-import { chooseSection, getSlotRoles, getTextRole, LABEL_PATTERN } from './chooseSection';
+import { tidySentence } from '../tidySentence';
+import { chooseSection, getSlotRoles } from './chooseSection';
 import { chooseTitle } from './chooseTitle';
-import { DRAFT_REWRITES } from './englishRewrites';
+import { phraseStatement } from './phraseStatement';
+import { hasAmount } from './scoreStatement';
 import {
-  hasAmount,
   isRepetitionOf,
+  joinDependentStatements,
   readStatements,
   sortByScore,
   type Statement,
@@ -15,31 +15,12 @@ import {
 
 const MAX_BODY_WORDS = 320;
 /** Notes with at most this many statements are used whole. */
-const SHORT_NOTES_STATEMENT_COUNT = 18;
-const MAX_STATEMENTS_PER_SECTION = 5;
-const MIN_SCORE_SHARE = 0.22;
-const MAX_FRAGMENT_WORDS = 7;
-const MAX_FALLBACK_LENGTH = 120;
-
-/** Joins a sentence such as "Maria owns this." to the one that it refers to. */
-export function joinDependentStatements(statements: readonly Statement[]): Statement[] {
-  const joinedStatements: Statement[] = [];
-  for (const statement of statements) {
-    const { topics, cues, wordCount, figures } = statement;
-    const isAddendum = cues.has('owner') || cues.has('decision') || topics.has('explanation');
-    const isShort = wordCount <= MAX_FRAGMENT_WORDS && figures.length === 0;
-    const previous = joinedStatements.at(-1);
-    const canJoin =
-      previous && statement.followsPreviousLine && previous.wordCount + wordCount < 36;
-    if (canJoin && statement.score > 0 && (topics.has('reference') || (isAddendum && isShort))) {
-      previous.text += ` ${statement.text}`;
-      previous.wordCount += wordCount;
-    } else {
-      joinedStatements.push({ ...statement, score: topics.has('reference') ? 0 : statement.score });
-    }
-  }
-  return joinedStatements;
-}
+const SHORT_NOTES_STATEMENT_COUNT = 16;
+const MIN_STATEMENT_COUNT = 4;
+const MAX_STATEMENT_COUNT = 25;
+/** Each further statement in a section must score this much more than the one before. */
+const SCORE_STEP = 0.7;
+const MAX_EXCERPT_LENGTH = 120;
 
 function isCorrectedLater(statement: Statement, statements: readonly Statement[]): boolean {
   return statements.some(
@@ -52,76 +33,68 @@ function isCorrectedLater(statement: Statement, statements: readonly Statement[]
 }
 
 function fillSections(statements: readonly Statement[], slots: readonly ParsedSlot[]) {
-  const isShortNotes = statements.length <= SHORT_NOTES_STATEMENT_COUNT;
   const candidates = sortByScore(statements).filter(({ score }) => score > 0);
-  const minScore = isShortNotes ? 0 : Math.min(2, (candidates[0]?.score ?? 0) * MIN_SCORE_SHARE);
   const sections = slots.map((): Statement[] => []);
   let freeWordCount = MAX_BODY_WORDS;
   for (const statement of candidates) {
-    if (statement.score < minScore || statement.wordCount > freeWordCount) continue;
-    const section = sections[chooseSection(statement, slots)] ?? [];
-    const isFull =
-      !isShortNotes && section.length >= Math.max(MAX_STATEMENTS_PER_SECTION, 15 / slots.length);
-    const isRepeated = sections.flat().some((other) => isRepetitionOf(statement, other));
-    if (isFull || isRepeated || isCorrectedLater(statement, candidates)) continue;
-    section.push(statement);
-    freeWordCount -= statement.wordCount;
+    const includedStatements = sections.flat();
+    const { index, hasEvidence } = chooseSection(statement, slots);
+    const section = sections[index] ?? [];
+    const isNeeded =
+      statements.length <= SHORT_NOTES_STATEMENT_COUNT ||
+      includedStatements.length < MIN_STATEMENT_COUNT;
+    const hasRoom = section.length < MAX_STATEMENT_COUNT / slots.length;
+    const isStrong = hasEvidence && statement.score >= (section.length + 1) * SCORE_STEP;
+    const isRedundant =
+      includedStatements.some((other) => isRepetitionOf(statement, other)) ||
+      isCorrectedLater(statement, candidates);
+    if (
+      (isNeeded || (hasRoom && isStrong)) &&
+      !isRedundant &&
+      statement.wordCount <= freeWordCount
+    ) {
+      section.push(statement);
+      freeWordCount -= statement.wordCount;
+    }
   }
   return sections;
 }
 
-/** Authors tend to open short notes with the main result. */
-function chooseLead(sections: readonly Statement[][], roles: readonly SectionRole[]) {
-  const getLeadScore = ({ score, lineIndex, topics, wordCount }: Statement, role?: SectionRole) => {
-    const isResult = role === 'summary' || role === 'figures';
-    const bonus = (lineIndex === 0 ? 8 : 0) + (isResult ? 3 : 0) + (topics.has('metric') ? 1 : 0);
-    return (
-      (role === 'ask' && roles.includes('summary') ? score / 3 : score + bonus) -
-      (wordCount < 6 ? 2 : 0)
-    );
-  };
-  return sections
+function scoreAsLead(statement: Statement, role: SectionRole | undefined): number {
+  // Authors tend to open short notes with the main result.
+  const openingBonus = statement.lineIndex === 0 && role !== 'ask' && !statement.isSpeech ? 3 : 1;
+  const roleBonus = role === 'summary' || role === 'figures' ? 2 : 1;
+  const isSentence = statement.wordCount >= 6 && !statement.text.includes(': ');
+  return (
+    statement.score * openingBonus * roleBonus * (isSentence ? 1.5 : 1) * (role === 'ask' ? 0.3 : 1)
+  );
+}
+
+/** Moves the main result to the summary, and the main concern too where there are several. */
+function fillSummary(sections: Statement[][], roles: readonly SectionRole[]): void {
+  const summary = sections[roles.indexOf('summary')];
+  if (!summary) return;
+  const [lead] = sections
     .flatMap((section, index) =>
-      section.map((statement) => ({ statement, score: getLeadScore(statement, roles[index]) })),
+      section.map((statement) => ({
+        section,
+        statement,
+        score: scoreAsLead(statement, roles[index]),
+      })),
     )
-    .sort((a, b) => b.score - a.score)[0]?.statement;
-}
-
-/** Drops a label that the section's heading repeats, and gives a fragment its topic. */
-export function phraseStatement(statement: Statement, role: SectionRole | undefined): string {
-  const { heading, language, wordCount } = statement;
-  const [labelPrefix = '', label] = LABEL_PATTERN.exec(statement.text) ?? [];
-  const repeatsHeading =
-    ['ask', 'risk', 'feedback'].includes(role ?? '') && getTextRole(label) === role;
-  let text = repeatsHeading
-    ? capitalizeSentence(statement.text.slice(labelPrefix.length))
-    : statement.text;
-  if (language === 'en') {
-    text = applyRewrites(text, DRAFT_REWRITES).replace(
-      /^We \p{Lu}(?=\p{Ll})/u,
-      (start) => `We ${start.slice(-1).toLowerCase()}`,
-    );
+    .sort((a, b) => b.score - a.score);
+  if (lead && summary.length === 0) {
+    summary.push(...lead.section.splice(lead.section.indexOf(lead.statement), 1));
   }
-  const topic = tidySentence(heading ?? '', language).replace(/\.$/, '');
-  const namesTopic = countWords(topic) <= 6 && ['other', 'figures'].includes(getTextRole(topic));
-  const needsTopic = topic !== '' && !label && wordCount <= MAX_FRAGMENT_WORDS;
-  if (needsTopic && topic.endsWith('?')) return `${topic} ${text}`;
-  return needsTopic && namesTopic ? `${topic}: ${text}` : text;
-}
-
-export function formatSection(
-  section: readonly Statement[],
-  role: SectionRole | undefined,
-): string {
-  const sentences = section.map(({ text }) => text);
-  const isList = role !== 'summary' && sentences.length > 2;
-  return isList ? sentences.map((text) => `• ${text}`).join('\n') : sentences.join(' ');
+  const risks = sections[roles.indexOf('risk')] ?? [];
+  const namesConcern = summary.some(({ cues }) => cues.has('risk'));
+  if (!namesConcern && risks.length > 2) summary.push(...risks.splice(0, 1));
 }
 
 function findVagueDeadlines(statements: readonly Statement[]): string {
   return statements
     .filter(({ cues }) => cues.has('ask') || cues.has('action'))
-    .flatMap(({ text }) => text.match(/\w+ (?:soon|asap|at some point)\b/i) ?? [])
+    .flatMap(({ text }) => text.match(/\w+ (?:soon|asap|at some point)\b(?! as)/i) ?? [])
     .map((quote) => `${quote} = no date is given`)
     .join('\n');
 }
@@ -132,23 +105,24 @@ export function writeDraft({ blocks, slots, language }: ParsedPrompt, variant: n
   const roles = getSlotRoles(sectionSlots);
   const statements = joinDependentStatements(readStatements(blocks[0]?.lines ?? [], language));
   const sections = fillSections(statements, sectionSlots);
-  const lead = chooseLead(sections, roles);
-  if (!lead) {
-    const text = statements.find(({ wordCount }) => wordCount > 0)?.text ?? '';
-    const excerpt = tidySentence(text.slice(0, MAX_FALLBACK_LENGTH), language);
+  if (sections.flat().length === 0) {
+    const notesText = statements.map(({ text }) => text).join(' ');
+    const excerpt = tidySentence(notesText.slice(0, MAX_EXCERPT_LENGTH), language);
     return slots.map((_, index) => [excerpt.slice(0, -1), excerpt][index] ?? '');
   }
 
-  const summaryIndex = roles.indexOf('summary');
-  const phrasedSections = sections.map((section, index) => {
-    const others = section.filter((statement) => summaryIndex < 0 || statement !== lead);
-    return (index === summaryIndex ? [lead, ...others] : others)
+  fillSummary(sections, roles);
+  const phrasedSections = sections.map((section, index) =>
+    section
       .sort((a, b) => a.lineIndex - b.lineIndex)
-      .map((statement) => ({ ...statement, text: phraseStatement(statement, roles[index]) }));
-  });
+      .map((statement) => phraseStatement(statement, roles[index])),
+  );
+  const bodies = phrasedSections.map((section, index) =>
+    section.map(({ text }) => text).join(roles[index] === 'summary' ? ' ' : '\n'),
+  );
   return [
-    chooseTitle(phrasedSections.flat(), lead, variant),
-    ...phrasedSections.map((section, index) => formatSection(section, roles[index])),
+    chooseTitle(phrasedSections.flat(), variant),
+    ...bodies,
     findVagueDeadlines(sections.flat()),
   ];
 }

@@ -1,4 +1,4 @@
-import { getUncoveredSectionText, MAX_WORD_COUNT, TARGET_WORD_COUNT } from '../formats';
+import { getUncoveredSectionText, TARGET_WORD_COUNT } from '../formats';
 import { LANGUAGE_PACKS } from '../languages';
 import { ModelError } from '../model';
 import { analyzeNotes } from '../notes';
@@ -7,7 +7,6 @@ import { countWords } from '../text';
 import { fillSlots } from './fillSlots';
 import { removeHalfSentences } from './halfSentences';
 import { INSTRUCTIONS } from './instructions';
-import { parseModelFlags } from './modelFlags';
 import { planPrompt } from './planPrompt';
 import { type Selection, selectLines } from './selectLines';
 import { getSourceLines } from './sourceLines';
@@ -15,8 +14,9 @@ import type { PromptLine, SlotRequest } from './taskContext';
 import { trimToWordLimit } from './wordLimit';
 import type { WriterRun } from './writerRun';
 
-/** Below `TARGET_WORD_COUNT`, because the headings count too and models overshoot. */
+/** Below `TARGET_WORD_COUNT`, because models overshoot. */
 const REQUESTED_WORD_COUNT = 380;
+const RESERVED_WORD_COUNT = 520;
 const MAX_TITLE_WORDS = 30;
 
 export type MemoReply = MemoContent & { flags: Flag[] };
@@ -31,7 +31,7 @@ function buildWriteRequest({ headings, language }: WriterRun, lines: PromptLine[
       ...headings.map(({ text, hint }) => ({ label: text, hint })),
       { label: prompts.flagsLabel, hint: prompts.flagsHint, isOptional: true },
     ],
-    maxWords: MAX_WORD_COUNT,
+    maxWords: RESERVED_WORD_COUNT,
   };
 }
 
@@ -49,6 +49,16 @@ function parseTitle(titleText: string): string {
   return title;
 }
 
+/** Parses rows of `quote = reason`. The checks later drop a flag that does not quote the notes. */
+function parseFlags(flagsText: string): Flag[] {
+  return [...flagsText.matchAll(/^(?:[-•*] )?(.*\S) *= *(\S.*)$/gm)].map(
+    ([, text = '', reason = '']) => ({
+      text,
+      reason: reason.charAt(0).toUpperCase() + reason.slice(1),
+    }),
+  );
+}
+
 /** Writes a memo from the notes. The app owns the headings, and the model fills their slots. */
 export async function draftMemo(run: WriterRun, selection: Selection): Promise<MemoReply> {
   const { notes, headings, language } = run;
@@ -58,17 +68,16 @@ export async function draftMemo(run: WriterRun, selection: Selection): Promise<M
   if (sectionTexts.every((text) => text === '')) throw new ModelError('invalidOutput');
 
   const title = parseTitle(titleText);
-  const fixedWordCount = countWords([title, ...headings.map(({ text }) => text)].join(' '));
   const bodies = trimToWordLimit(
     removeHalfSentences(sectionTexts, language).map(
       (body) => body || getUncoveredSectionText(language),
     ),
-    TARGET_WORD_COUNT - fixedWordCount,
+    TARGET_WORD_COUNT - countWords(title),
     analyzeNotes(notes, language).languages,
   );
   return {
     title,
     sections: headings.map(({ text }, index) => ({ heading: text, body: bodies[index] ?? '' })),
-    flags: parseModelFlags(flagsText, notes, language),
+    flags: parseFlags(flagsText),
   };
 }

@@ -12,7 +12,7 @@ export type ReplySlots = ReadonlyMap<number, ReplySlot>;
 /** `"s2": "text"` or `"s2": [1, 2]`, where the closing quote or bracket may still be missing. */
 const JSON_FIELD_PATTERN = /"s(\d{1,2})"\s*:\s*(?:"((?:[^"\\]|\\.)*)("?)|\[([\d\s,]*)(\]?))/g;
 const JSON_ESCAPE_PATTERN = /\\(?:u([\da-f]{4})|(.))/gi;
-const CONTROL_ESCAPES: Record<string, string> = { n: '\n', r: '', t: ' ', b: '', f: '' };
+const CONTROL_ESCAPES: Record<string, string> = { n: '\n', r: '\r', t: '\t', b: '\b', f: '\f' };
 
 function unescapeJson(text: string): string {
   return text.replace(JSON_ESCAPE_PATTERN, (_, hex: string | undefined, character: string) =>

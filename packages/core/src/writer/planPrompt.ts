@@ -60,7 +60,9 @@ export function estimateRowTokens(text: string, { calibration }: TokenBudget): n
 
 /** Figure-heavy source text gives a figure-heavy reply, so its density can raise the reserve. */
 function getOutputReserve(request: SlotRequest, language: Language, budget: TokenBudget): number {
-  const sourceText = getSourceText(request);
+  const lines = request.blocks.flatMap((block) => block.lines);
+  // Priority 0 marks noise, such as a pasted log, which the reply will not repeat.
+  const sourceText = lines.map(({ text, priority }) => (priority === 0 ? '' : text)).join(' ');
   const sourceDensity =
     estimateTokens(sourceText, budget.calibration) / (countWords(sourceText) || 1);
   const tokensPerWord = Math.max(language === 'en' ? 1.7 : 2.3, sourceDensity);

@@ -29,6 +29,8 @@ const CUE_PRIORITIES: readonly (readonly [CueKind, number])[] = [
   ['deadline', 1],
   ['decision', 0.5],
 ];
+/** A date is often a deadline that no cue names. */
+const DATE_PRIORITY = 0.5;
 
 /** The progress of selection. It outlives an overflow and the retry, so no chunk is read twice. */
 export interface Selection {
@@ -86,7 +88,8 @@ function prioritizeLines(lines: SourceLine[], { modelPriorities }: Selection): P
   const rankedLines = [...lines].sort((a, b) => b.importance - a.importance);
   const topRankedLines = new Set(rankedLines.slice(0, TOP_RANKED_LINE_COUNT));
   return lines.flatMap((line, index) => {
-    const cuePriority = CUE_PRIORITIES.find(([cue]) => line.cues.has(cue))?.[1] ?? 0;
+    const datePriority = line.hasDate && line.importance > 0 ? DATE_PRIORITY : 0;
+    const cuePriority = CUE_PRIORITIES.find(([cue]) => line.cues.has(cue))?.[1] ?? datePriority;
     const priority = cuePriority + (modelPriorities.get(index) ?? 0);
     const isSelected = priority > 0 || topRankedLines.has(line);
     return isSelected ? { ...line, priority: priority + 2 * line.importance } : [];

@@ -10,6 +10,7 @@ export interface SourceLine {
   text: string;
   heading: string | null;
   cues: NoteLine['cues'];
+  hasDate: boolean;
   /** The line's importance relative to the most important line, from 0 to 1. */
   importance: number;
 }
@@ -41,6 +42,7 @@ export function getSourceLines(notes: string, language: Language): SourceLine[] 
       text: formatLineText(line),
       heading: headings[line.index] ?? null,
       cues: line.cues,
+      hasDate: line.figures.some(({ kind }) => kind === 'date'),
       importance: line.importance / maxImportance,
     }));
 }

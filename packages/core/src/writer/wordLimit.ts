@@ -10,19 +10,32 @@ const CUE_WEIGHTS: Partial<Record<CueKind, number>> = {
   deadline: 3,
   decision: 3,
   qualifier: 3,
-  negation: 1,
+  metric: 1,
 };
 const FIGURE_WEIGHT = 2;
+const MAX_FRAGMENT_WORDS = 3;
 
-function scoreSentence(sentence: string, languages: readonly Language[]): number {
-  const figureScore = findFigures(sentence, languages).length > 0 ? FIGURE_WEIGHT : 0;
-  const cues = [...findCues(sentence, languages)];
+/** A sentence with those that depend on it, such as "Maria owns this." or "Not decided." */
+function splitIntoPoints(body: string, languages: readonly Language[]): string[] {
+  const points: string[] = [];
+  for (const segment of splitIntoSegments(body)) {
+    const cues = findCues(segment, languages);
+    const isAddendum = cues.has('owner') || countWords(segment) <= MAX_FRAGMENT_WORDS;
+    const isDependent = !segment.includes('\n') && (isAddendum || cues.has('reference'));
+    points.push(isDependent ? (points.pop() ?? '') + segment : segment);
+  }
+  return points;
+}
+
+function scorePoint(text: string, languages: readonly Language[]): number {
+  const figureScore = findFigures(text, languages).length > 0 ? FIGURE_WEIGHT : 0;
+  const cues = [...findCues(text, languages)];
   return cues.reduce((score, cue) => score + (CUE_WEIGHTS[cue] ?? 0), figureScore);
 }
 
 /**
- * Small models can't count, so this removes whole sentences, least important first, until `bodies`
- * hold at most `maxWords`. A body's first sentence and `protectedSentences` always stay.
+ * Small models can't count, so this removes whole points, least important first, until `bodies`
+ * hold at most `maxWords`. Each body keeps at least one, and `protectedSentences` always stay.
  */
 export function trimToWordLimit(
   bodies: readonly string[],
@@ -33,20 +46,19 @@ export function trimToWordLimit(
   let excessWords = countWords(bodies.join('\n')) - maxWords;
   if (excessWords <= 0) return [...bodies];
 
-  const segmentsByBody = bodies.map((body) =>
-    splitIntoSegments(body).map((text) => ({ text, isKept: true })),
-  );
-  const removableSegments = segmentsByBody
-    .flatMap((segments) => segments.slice(1).map((segment, index) => ({ segment, index })))
-    .filter(({ segment }) => !protectedSentences.includes(segment.text.trim()))
-    .map((entry) => ({ ...entry, score: scoreSentence(entry.segment.text, languages) }))
+  const pointsByBody = bodies.map((body) => splitIntoPoints(body, languages));
+  const candidates = pointsByBody
+    .flatMap((points) =>
+      points.map((text, index) => ({ points, index, text, score: scorePoint(text, languages) })),
+    )
+    .filter(({ text }) => !protectedSentences.some((sentence) => text.includes(sentence)))
     .sort((a, b) => a.score - b.score || b.index - a.index);
-  for (const { segment } of removableSegments) {
+  for (const { points, index, text } of candidates) {
     if (excessWords <= 0) break;
-    segment.isKept = false;
-    excessWords -= countWords(segment.text);
+    const isOnlyPoint = points.filter((point) => point.trim() !== '').length === 1;
+    if (isOnlyPoint) continue;
+    points[index] = text.includes('\n') ? '\n' : '';
+    excessWords -= countWords(text);
   }
-  return segmentsByBody.map((segments) =>
-    segments.map(({ text, isKept }) => (isKept ? text : '')).join(''),
-  );
+  return pointsByBody.map((points) => points.join('').replace(/\n\s+/g, '\n').trim());
 }
