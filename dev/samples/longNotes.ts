@@ -47,3 +47,14 @@ export function buildLongNotes(characterCount: number, seed: number): string {
     notes += `${line}\n`;
   }
 }
+
+/** Spreads the lines of `notes` evenly from the start to the end of routine site updates. */
+export function padNotes(notes: string, characterCount: number, seed: number): string {
+  const lines = notes.split('\n');
+  const paddingLength = Math.floor((characterCount - notes.length) / (lines.length - 1)) - 1;
+  return lines
+    .map((line, index) =>
+      index === 0 ? line : `${buildLongNotes(paddingLength, seed * 1000 + index)}\n${line}`,
+    )
+    .join('\n');
+}

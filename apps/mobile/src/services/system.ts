@@ -1,3 +1,4 @@
+import type { Settings } from '@preread/core/records';
 import type { Unsubscribe } from './unsubscribe';
 
 export type LifecycleState = 'active' | 'inactive' | 'background';
@@ -8,6 +9,8 @@ export interface System {
   /** ISO 3166 code of the phone's region. */
   regionCode: string | null;
   generateUuid(): string;
+  /** Applies the choice to native menus, sheets and bars too. */
+  setAppearance(appearance: Settings['appearance']): void;
   openSettings(): Promise<void>;
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock(): () => void;

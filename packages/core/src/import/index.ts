@@ -1,1 +1,2 @@
+export * from './convertPastedTranscript';
 export * from './importNotes';

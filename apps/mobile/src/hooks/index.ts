@@ -1,0 +1,6 @@
+export * from './appContext';
+export * from './useAnnouncement';
+export * from './useAppNavigation';
+export * from './useOpenMemo';
+export * from './useOutcomeHandler';
+export * from './useShowToast';
