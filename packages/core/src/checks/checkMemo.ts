@@ -1,6 +1,8 @@
+import { guardFigures } from '../figures';
 import { getUncoveredSectionText } from '../formats';
+import { analyzeNotes } from '../notes';
 import type { CheckedMemo, Flag, Language, MemoContent } from '../records';
-import { flagMemo, getModelFlags, repeatCorrections } from './flagMemo';
+import { flagMemo, repeatCorrections } from './flagMemo';
 import { mapPassages, mapSentences } from './passages';
 import type { Draft } from './readMemo';
 import { cleanSentence } from './register';
@@ -21,13 +23,16 @@ function createCleanDraft(
   language: Language,
   previous?: CheckedMemo,
 ): Draft {
-  const { resolutions = [], authoredSentences = [] } = previous ?? {};
+  const { flags = [], resolutions = [], authoredSentences = [] } = previous ?? {};
+  const { figureIndex } = analyzeNotes(notes, language);
   const cleanContent = mapPassages(content, (passage) =>
     mapSentences(passage.text, ({ text }) =>
-      authoredSentences.includes(text) ? text : cleanSentence(text, notes, language),
+      authoredSentences.includes(text)
+        ? text
+        : guardFigures(cleanSentence(text, notes, language), figureIndex, language).text,
     ),
   );
-  const draft = { ...cleanContent, language, resolutions, authoredSentences };
+  const draft = { ...cleanContent, language, flags, resolutions, authoredSentences };
   return { ...draft, ...removeRepeats(draft) };
 }
 
@@ -35,9 +40,12 @@ function createCleanDraft(
 export function checkMemo(input: CheckMemoInput): CheckedMemo {
   const { content, notes, language, previous } = input;
   const draft = createCleanDraft(content, notes, language, previous);
-  const modelFlags = [...input.modelFlags, ...(previous ? getModelFlags(previous) : [])];
-  const filledDraft = { ...draft, ...fillEmptyPassages(draft) };
-  return repeatCorrections(flagMemo(filledDraft, modelFlags, notes, { canRewrite: true }), notes);
+  const modelFlags = input.modelFlags.map((flag) => ({ ...flag, isFromModel: true }));
+  const flags = [...modelFlags, ...draft.flags];
+  return repeatCorrections(
+    flagMemo({ ...draft, ...fillEmptyPassages(draft), flags }, notes),
+    notes,
+  );
 }
 
 /** An emptied section says that the notes do not cover it, and an emptied title takes a heading. */
@@ -59,6 +67,6 @@ export function checkText(
 ): { text: string; flags: Flag[] } {
   const content = { title: '', sections: [{ heading: '', body: text }] };
   const draft = createCleanDraft(content, notes, language, memo);
-  const checked = repeatCorrections(flagMemo(draft, [], notes, { canRewrite: true }), notes);
+  const checked = repeatCorrections(flagMemo({ ...draft, flags: [] }, notes), notes);
   return { text: checked.sections[0]?.body ?? '', flags: checked.flags };
 }

@@ -3,7 +3,7 @@ import { getKeywords, type NotesAnalysis } from '../notes';
 import type { Language } from '../records';
 import { foldText } from '../text';
 import { getStems, splitClauses } from './clauses';
-import { getSimilarity } from './overlap';
+import { getSimilarity, hasStem } from './overlap';
 import { findQuote } from './passages';
 import { findLinesWithStem } from './sources';
 
@@ -53,8 +53,12 @@ export function hasSameSubject(left: Claim, right: Claim, analysis: NotesAnalysi
   const similarity = getSimilarity(leftStems, rightStems);
   // A rewording changes the model's own words, and keeps those that came from the notes.
   const isInNotes = (stem: string) => findLinesWithStem(stem, analysis).length > 0;
-  const isAnchored = getSimilarity(leftStems.filter(isInNotes), rightStems.filter(isInNotes)) === 1;
-  return similarity >= (isAnchored ? MIN_ANCHORED_SIMILARITY : MIN_SIMILARITY);
+  const [leftAnchors, rightAnchors] = [leftStems.filter(isInNotes), rightStems.filter(isInNotes)];
+  if (getSimilarity(leftAnchors, rightAnchors) === 1) return similarity >= MIN_ANCHORED_SIMILARITY;
+  const isAnchorReplaced =
+    leftAnchors.some((stem) => !hasStem(rightStems, stem)) &&
+    rightAnchors.some((stem) => !hasStem(leftStems, stem));
+  return !isAnchorReplaced && similarity >= MIN_SIMILARITY;
 }
 
 /** Whether `text` holds `part`, or holds in any spelling the one figure that `part` is. */

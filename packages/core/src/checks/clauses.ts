@@ -4,13 +4,13 @@ import { matchCues } from '../notes/cues';
 import { selectKeywords } from '../notes/keywords';
 import { findSpanAt, findSpansIn, type Range } from '../notes/spans';
 import type { Language } from '../records';
-import { foldText, type TextSpan } from '../text';
+import { foldText, splitSentences, type TextSpan } from '../text';
 
 export interface Cue extends TextSpan {
   kind: CueKind;
 }
 
-export interface Keyword extends Range {
+export interface Keyword extends TextSpan {
   stem: string;
 }
 
@@ -48,17 +48,22 @@ export function splitClauses(
     ...slice(tokens[start]?.start ?? 0, tokens[end - 1]?.end ?? 0),
   }));
 
+  const clauseStarts = new Set([
+    ...splitSentences(sentence.text).map(({ start }) => sentence.start + start),
+    ...cues.filter(({ kind }) => kind === 'clauseStart').map(({ start }) => start),
+  ]);
+
   const ranges: (Range & { keywords: Keyword[] })[] = [];
   for (const token of tokens) {
     const figure = findSpanAt(figures, token.start);
     const { start, end } = figure ?? token;
     const stems = figure ? [] : selectKeywords([token.word], languages);
-    const keywords = stems.map((stem) => ({ stem, start, end }));
+    const keywords = stems.map((stem) => ({ stem, ...slice(start, end) }));
     const range = ranges.at(-1);
     const startsClause =
       !range ||
       CLAUSE_SEPARATOR.test(slice(range.end, start).text) ||
-      cues.some((cue) => cue.kind === 'clauseStart' && cue.start === start);
+      clauseStarts.has(token.start);
     if (startsClause) {
       ranges.push({ start, end, keywords });
     } else {
@@ -119,4 +124,9 @@ export function getSubject(clause: Clause): Keyword[] {
 
 export function getStems(keywords: readonly Keyword[]): string[] {
   return [...new Set(keywords.map(({ stem }) => stem))];
+}
+
+/** Whether at most a full stop and a space lie between the ranges, as in "ca. 300". */
+export function isDirectlyBefore(left: Range, right: Range): boolean {
+  return left.end <= right.start && right.start - left.end <= '. '.length;
 }

@@ -3,7 +3,7 @@ import type { NoteLine } from '../notes';
 import type { CheckedMemo, Flag, MemoContent } from '../records';
 import { splitSentences } from '../text';
 import { fillEmptyPassages } from './checkMemo';
-import { flagMemo, getModelFlags, repeatCorrections } from './flagMemo';
+import { flagMemo, repeatCorrections } from './flagMemo';
 import {
   capitalizeSentence,
   getPassages,
@@ -42,7 +42,7 @@ export function applyManualEdit(
     ...[...newSentences].filter((text) => !oldSentences.has(text)),
   ]);
   const draft = { ...previous, title, sections, authoredSentences: [...authoredSentences] };
-  return flagMemo(draft, getModelFlags(previous), notes);
+  return flagMemo(draft, notes);
 }
 
 /** Removes the flag's sentence from a section, or only the flagged words from the title. */
@@ -88,7 +88,7 @@ export function resolveFlag(
     return repeatCorrections(applyManualEdit(answered, content, notes), notes);
   }
   const content = answer.action === 'remove' ? removeFlaggedText(memo, flag) : {};
-  return flagMemo({ ...answered, ...content }, getModelFlags(answered), notes);
+  return flagMemo({ ...answered, ...content }, notes);
 }
 
 /** Appends the author's own `line` to a section, as a sentence. */

@@ -1,9 +1,17 @@
-import { FIGURE_REASONS, type FigureResult } from '../figures';
+import { FIGURE_REASONS, type Figure, type FigureResult } from '../figures';
 import type { CueKind, NotesAnalysis } from '../notes';
 import { isAmount } from '../notes/noteLine';
 import type { Flag } from '../records';
-import { findCue, getLineClauses, getSubject, type Cue, type NoteClause } from './clauses';
-import { findContradiction, findCorrection } from './conflicts';
+import {
+  findCue,
+  getLineClauses,
+  getSubject,
+  isDirectlyBefore,
+  type Cue,
+  type NoteClause,
+} from './clauses';
+import { findContradiction } from './contradictions';
+import { findCorrection } from './corrections';
 import {
   createFlag,
   findFigureOrigins,
@@ -25,7 +33,6 @@ export const SOFTENING_CUES: readonly CueKind[] = [
 
 /** In characters, between a figure and a qualifier in its clause. */
 const MAX_QUALIFIER_DISTANCE = 50;
-const MAX_APPROXIMATION_DISTANCE = 2;
 
 /** Whether a clause only qualifies its neighbour: "unaudited", "subject to board approval". */
 function isModifierClause(clause: NoteClause): boolean {
@@ -64,12 +71,14 @@ function findLostQualifier(
   memoCues: ReadonlySet<CueKind>,
 ): Cue | undefined {
   const isSoftened = hasAnyCue(memoCues, SOFTENING_CUES);
-  return cues.find(({ kind, end }) => {
+  return cues.find((cue) => {
+    const { kind } = cue;
     if (kind === 'caveat') return !memoCues.has('caveat');
     if (kind === 'qualifier') return !isSoftened;
-    const isDirectlyBefore =
-      end <= figure.start && figure.start - end <= MAX_APPROXIMATION_DISTANCE;
-    return kind === 'approximation' && isAmount(figure) && isDirectlyBefore && !isSoftened;
+
+    return (
+      kind === 'approximation' && isAmount(figure) && isDirectlyBefore(cue, figure) && !isSoftened
+    );
   });
 }
 
@@ -79,11 +88,13 @@ function findOriginReason(
   memoCues: ReadonlySet<CueKind>,
   analysis: NotesAnalysis,
 ): string | undefined {
-  const conflict = findCorrection(origin, analysis) ?? findContradiction(origin, analysis);
-  const statesBothFigures = sentence.figures.some(({ sources }) =>
-    sources.some(({ start }) => start === conflict?.figure.start),
-  );
-  if (conflict && !statesBothFigures) return conflict.reason;
+  const isOmitted = ({ start }: Figure) =>
+    !sentence.figures.some(({ sources }) => sources.some((source) => source.start === start));
+  const correction = findCorrection(origin, analysis);
+  if (correction && isOmitted(correction)) return FLAG_REASONS.corrected(correction.text);
+  const contradiction = findContradiction(origin, analysis);
+  if (contradiction && isOmitted(contradiction))
+    return FLAG_REASONS.contradicted(contradiction.text);
 
   const cues = getAttachedCues(origin, analysis);
   if (cues.some(({ kind }) => kind === 'unconfirmed')) return FLAG_REASONS.unconfirmed;

@@ -19,11 +19,8 @@ function getQualifyingCues(sentence: MemoSentence, next?: MemoSentence): Readonl
   return isFollowUp ? new Set([...sentence.cues, ...next.cues]) : sentence.cues;
 }
 
-function findRuleFlags(
-  sentences: readonly MemoSentence[],
-  draft: Draft,
-  analysis: NotesAnalysis,
-): Flag[] {
+function findRuleFlags(draft: Draft, analysis: NotesAnalysis): Flag[] {
+  const sentences = readMemo(draft, analysis);
   const findNameFlags = createNameCheck(draft, analysis);
   return sentences.flatMap((sentence, index) => {
     const isTitle = sentence.sectionIndex === null;
@@ -39,37 +36,26 @@ function findRuleFlags(
       ({ verdict, span }) =>
         verdict === 'found' && flags.some(({ location }) => location?.start === span.start),
     );
-    if (sentenceFlag && !hasDoubtedFigure) flags.push(sentenceFlag);
+    const isDuplicate = flags.some(({ text }) => text.includes(sentenceFlag?.text ?? ''));
+    if (sentenceFlag && !hasDoubtedFigure && !isDuplicate) flags.push(sentenceFlag);
     return flags.length > 0 ? flags : (findRemovedClaimFlag(sentence, draft, analysis) ?? []);
   });
 }
 
-/** Computes the open flags and word count. `canRewrite` lets the guard restore spellings. */
-export function flagMemo(
-  draft: Draft,
-  modelFlags: readonly Flag[],
-  notes: string,
-  options = { canRewrite: false },
-): CheckedMemo {
-  const { language, resolutions, authoredSentences } = draft;
+/** Computes the open flags and the word count. The text is unchanged. */
+export function flagMemo(draft: Draft, notes: string): CheckedMemo {
+  const { title, sections, language, resolutions, authoredSentences } = draft;
   const analysis = analyzeNotes(notes, language);
-  const { content, sentences } = readMemo(draft, analysis, options);
-  const guardedDraft = { ...content, language, resolutions, authoredSentences };
-  const ruleFlags = findRuleFlags(sentences, guardedDraft, analysis);
-  const flags = [...ruleFlags, ...locateModelFlags(modelFlags, ruleFlags, guardedDraft, notes)];
-  return {
-    ...guardedDraft,
-    flags: flags.filter((flag) => !isFlagResolved(flag, guardedDraft, analysis)),
-    wordCount: getPassages(content).reduce((sum, { text }) => sum + countWords(text), 0),
-  };
-}
-
-export function getModelFlags({ flags }: CheckedMemo): Flag[] {
-  return flags.filter(({ isFromModel }) => isFromModel);
+  const ruleFlags = findRuleFlags(draft, analysis);
+  const flags = [...ruleFlags, ...locateModelFlags(draft, ruleFlags, notes)].filter(
+    (flag) => !isFlagResolved(flag, draft, analysis),
+  );
+  const wordCount = getPassages(draft).reduce((sum, { text }) => sum + countWords(text), 0);
+  return { title, sections, language, flags, resolutions, authoredSentences, wordCount };
 }
 
 /** Corrects each flagged claim that the author has corrected before. */
 export function repeatCorrections(memo: CheckedMemo, notes: string): CheckedMemo {
   const content = applyCorrections(memo, analyzeNotes(notes, memo.language));
-  return content === memo ? memo : flagMemo({ ...memo, ...content }, getModelFlags(memo), notes);
+  return content === memo ? memo : flagMemo({ ...memo, ...content }, notes);
 }

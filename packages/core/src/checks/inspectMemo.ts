@@ -4,9 +4,9 @@ import { analyzeNotes, findCues, type NoteLine, type NotesAnalysis } from '../no
 import { isAmount } from '../notes/noteLine';
 import type { CheckedMemo, TextLocation } from '../records';
 import { foldText } from '../text';
-import { findCorrection } from './conflicts';
+import { isCorrected } from './corrections';
 import { getCoverage } from './overlap';
-import { getLineOrigins, readMemo, type MemoSentence } from './readMemo';
+import { readMemo, type MemoSentence } from './readMemo';
 
 export interface LeftOutItem {
   line: NoteLine;
@@ -45,6 +45,23 @@ function suggestSection(line: NoteLine, kind: LeftOutItem['kind'], roles: Sectio
   return role ? roles.indexOf(role) : 0;
 }
 
+/** Whether the memo omits an amount or date of `line` that the notes do not later correct. */
+function hasMissingFigure(
+  line: NoteLine,
+  sentences: readonly MemoSentence[],
+  analysis: NotesAnalysis,
+): boolean {
+  const isStated = (figure: Figure) =>
+    sentences.some(
+      ({ figures, sources, stems }) =>
+        figures.some((result) => result.sources.some(({ start }) => start === figure.start)) &&
+        (sources.includes(line) || getCoverage(stems, [...line.keywords]) > 0),
+    );
+  return line.figures
+    .filter((figure) => isAmount(figure) || figure.kind === 'date')
+    .some((figure) => !isStated(figure) && !isCorrected(figure, line, analysis));
+}
+
 function findLeftOut(
   memo: CheckedMemo,
   sentences: readonly MemoSentence[],
@@ -52,18 +69,6 @@ function findLeftOut(
 ): LeftOutItem[] {
   const bodySentences = sentences.filter(({ sectionIndex }) => sectionIndex !== null);
   const sourceLines = new Set(bodySentences.flatMap(({ sources }) => sources));
-  const statedKeys = new Set(
-    sentences.flatMap(({ figures }) =>
-      figures.flatMap(({ sources }) => sources.map(({ key }) => key)),
-    ),
-  );
-  const isMissing = (figure: Figure) =>
-    (isAmount(figure) || figure.kind === 'date') && !statedKeys.has(figure.key);
-  const lacksFigure = (line: NoteLine) =>
-    line.figures.some(isMissing) &&
-    getLineOrigins(line, analysis).some(
-      (origin) => isMissing(origin.figure) && !findCorrection(origin, analysis),
-    );
   // Words cannot trace a translation, so an untraced sentence of the same kind counts.
   const isTranslation = analysis.languages.length > 1;
   const isStated = (line: NoteLine, kind: 'ask' | 'risk') =>
@@ -80,7 +85,7 @@ function findLeftOut(
     if (line.importance < MIN_IMPORTANCE.figure) continue;
     const kind = getLineKind(line, analysis);
     const isLeftOut =
-      lacksFigure(line) ||
+      hasMissingFigure(line, sentences, analysis) ||
       (kind !== 'figure' && line.importance >= MIN_IMPORTANCE[kind] && !isStated(line, kind));
     if (!isLeftOut) continue;
     const suggestedSectionIndex = suggestSection(line, kind, roles);
@@ -94,7 +99,7 @@ function findLeftOut(
 /** Reports which figures of `memo` match `notes`, and what it leaves out. */
 export function inspectMemo(memo: CheckedMemo, notes: string): MemoInspection {
   const analysis = analyzeNotes(notes, memo.language);
-  const { sentences } = readMemo(memo, analysis, { canRewrite: false });
+  const sentences = readMemo(memo, analysis);
   const isFlagged = ({ sectionIndex, start, end }: TextLocation) =>
     memo.flags.some(
       ({ location }) =>

@@ -1,8 +1,14 @@
 import type { CueKind, NoteLine, NotesAnalysis } from '../notes';
-import { matchCues } from '../notes/cues';
-import { splitWords } from '../notes/words';
 import type { Flag } from '../records';
-import { findCue, getLineClauses, getStems, getSubject, type NoteClause } from './clauses';
+import { foldText } from '../text';
+import {
+  findCue,
+  getLineClauses,
+  getStems,
+  getSubject,
+  type Cue,
+  type NoteClause,
+} from './clauses';
 import { SOFTENING_CUES } from './figureFlags';
 import { getCoverage, hasStem } from './overlap';
 import { createFlag, hasAnyCue, type MemoSentence } from './readMemo';
@@ -33,11 +39,10 @@ interface Comparison {
 }
 
 /** A word that the line already holds, as "should" in "should we?", replaces nothing. */
-function addsCue({ sentence, line, analysis }: Comparison, kind: CueKind): boolean {
-  const words = splitWords(sentence.text);
-  const lineWords = splitWords(line.content);
-  return matchCues(words, analysis.languages).some(
-    (match) => match.kind === kind && !lineWords.includes(words[match.start] ?? ''),
+function addsCue({ sentence, line }: Comparison, kind: CueKind): boolean {
+  const lineText = foldText(line.content);
+  return sentence.clauses.some(({ cues }) =>
+    cues.some((cue) => cue.kind === kind && !lineText.includes(foldText(cue.text))),
   );
 }
 
@@ -57,39 +62,61 @@ function findDoubtReason(comparison: Comparison): string | undefined {
     isWritten &&
     clause.terminator.includes('?') &&
     (analysis.lines[line.index + 1]?.startsParagraph ?? true) &&
-    sentence.sources.length === 1 &&
-    !sentence.text.includes('?');
+    sentence.sources.length === 1;
   if (isOpenQuestion || findCue(clause, 'uncertainty')) {
+    // "It is not known" keeps a doubt, but "we will not" settles an open decision.
+    const isDenied =
+      memoCues.has('negation') && (memoCues.has('decision') || !findCue(clause, 'decision'));
     const isKeptOpen =
-      hasAnyCue(memoCues, ['uncertainty', 'hedge', 'negation']) ||
+      isDenied ||
+      hasAnyCue(memoCues, ['uncertainty', 'hedge']) ||
       sentence.text.includes('?') ||
       addsCue(comparison, 'tentative') ||
-      addsCue(comparison, 'ask');
+      (isOpenQuestion && addsCue(comparison, 'ask'));
     return isKeptOpen ? undefined : FLAG_REASONS.stillOpen;
   }
   const hedge = findCue(clause, 'hedge');
-  const isHedgeLost = hedge && isWritten && !hasAnyCue(memoCues, [...SOFTENING_CUES, 'ask']);
+  const isHedgeLost =
+    hedge && isWritten && !hasAnyCue(memoCues, [...SOFTENING_CUES, 'ask', 'risk']);
   return isHedgeLost ? FLAG_REASONS.lostQualifier(hedge.text) : undefined;
+}
+
+/** Undefined for "not only", "not until June" and "not without approval", which all affirm. */
+function findPlainNegation(clause: NoteClause): Cue | undefined {
+  const negation = findCue(clause, 'negation');
+  const isCancelled = clause.cues.some(
+    ({ kind, start, end }) =>
+      negation &&
+      (start === negation.start
+        ? end > negation.end
+        : start > negation.start && kind === 'exception'),
+  );
+  return isCancelled ? undefined : negation;
 }
 
 function findNegationReason(comparison: Comparison): string | undefined {
   const { sentence, clause, analysis } = comparison;
-  const negation = findCue(clause, 'negation');
-  if (!negation || hasAnyCue(sentence.cues, ['negation', 'uncertainty', 'caveat']))
-    return undefined;
-  if (
-    findCue(clause, 'uncertainty', 'caveat', 'correction', 'deadline')?.start === negation.start
-  ) {
-    return undefined;
-  }
+  const negation = findPlainNegation(clause);
+  if (!negation || hasAnyCue(sentence.cues, ['uncertainty', 'caveat'])) return undefined;
   const subject = getSubject(clause);
   const negatedStem = (subject.find(({ start }) => start > negation.start) ?? subject.at(-1))?.stem;
   if (!negatedStem || !restatesClause(sentence, clause)) return undefined;
 
-  const affirmedStems = sentence.sources
-    .flatMap((line) => getLineClauses(line, analysis))
-    .flatMap((other) => (findCue(other, 'negation') ? [] : getStems(other.keywords)));
+  const sourceClauses = sentence.sources.flatMap((line) => getLineClauses(line, analysis));
+  const hasOtherNegation = sourceClauses.some(
+    (other) => other !== clause && findCue(other, 'negation'),
+  );
+  const affirmedStems = sourceClauses.flatMap((other) =>
+    findCue(other, 'negation') ? [] : getStems(other.keywords),
+  );
+  // In "no layoffs, closures or cuts", one negation serves each single word of the list.
+  const isNegated = sentence.clauses.some(
+    (other) =>
+      findCue(other, 'negation') &&
+      (subject.length === 1 || !hasOtherNegation || hasStem(getStems(other.keywords), negatedStem)),
+  );
   const isLost =
+    !isNegated &&
     hasStem(sentence.stems, negatedStem) &&
     !hasStem(affirmedStems, negatedStem) &&
     !addsCue(comparison, 'impliedNegation');

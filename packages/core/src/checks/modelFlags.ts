@@ -12,12 +12,7 @@ const SURROUNDING_PUNCTUATION = /^["“”«„\s]+|["“”».\s]+$/g;
  * Locates the model's flags in `draft`. Drops those that repeat an earlier flag's text, quote
  * neither the memo nor the notes, or hold an invented figure.
  */
-export function locateModelFlags(
-  modelFlags: readonly Flag[],
-  ruleFlags: readonly Flag[],
-  draft: Draft,
-  notes: string,
-): Flag[] {
+export function locateModelFlags(draft: Draft, ruleFlags: readonly Flag[], notes: string): Flag[] {
   const { figureIndex } = analyzeNotes(notes, draft.language);
   const guardText = (text: string) =>
     guardFigures(removeInlineMarkup(text).trim(), figureIndex, draft.language);
@@ -27,7 +22,8 @@ export function locateModelFlags(
   const passages = getPassages(draft);
   passages.push(...passages.splice(0, 1));
 
-  return modelFlags.flatMap((flag): Flag | [] => {
+  return draft.flags.flatMap((flag): Flag | [] => {
+    if (!flag.isFromModel) return [];
     const [guardedText, guardedReason] = [guardText(flag.text), guardText(flag.reason)];
     const quote = getQuote(guardedText.text);
     const reason = guardedReason.text;

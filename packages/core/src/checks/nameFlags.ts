@@ -1,90 +1,108 @@
 import { findCues, getKeywords, type NotesAnalysis } from '../notes';
 import { buildWordSet, memoizeByLanguages, splitWords } from '../notes/words';
 import { LANGUAGES, type Flag } from '../records';
-import { foldText } from '../text';
+import { foldText, type TextSpan } from '../text';
 import { createFlag, type Draft, type MemoSentence } from './readMemo';
 import { FLAG_REASONS } from './reasons';
 
-/** Consecutive capitalised words. Acronyms and codes such as "ARR" and "Q3" do not match. */
-const CAPITALIZED_RUN =
-  /(?<![\p{L}\d])\p{Lu}[\p{Ll}\p{M}]\p{L}*(?:[ -]\p{Lu}[\p{Ll}\p{M}]\p{L}*)*(?![\p{L}\p{M}\d])/gu;
+/** Acronyms and codes such as "ARR" and "Q3" do not match. */
+const CAPITALIZED_WORD = /(?<![\p{L}\d])\p{Lu}\p{Ll}\p{L}*(?![\p{L}\d])/gu;
 const CLAUSE_OPENING = /(?:^[^\p{L}]*|[:;.!?(“"«–—-]\s*)$/u;
-/** "Sarah owns", "Sarah is responsible", "Sarah will own". */
+/** Around a word of a label in title case, such as "Key Concern:". */
+const LABEL_START = /^\P{L}*(?:\p{Lu}\p{L}* )+$/u;
+const LABEL_END = /^(?: \p{Lu}\p{L}*)*:/u;
+/** In words: "Sarah owns", "Sarah is responsible". */
 const OWNER_CUE_REACH = 2;
 
 const getNameRules = memoizeByLanguages((lexicons) => ({
   honorifics: buildWordSet(lexicons, ({ names }) => names.honorifics),
-  givenNames: buildWordSet(lexicons, ({ names }) => names.givenNames),
   companySuffixes: buildWordSet(lexicons, ({ names }) => names.companySuffixes),
-  commonWords: buildWordSet(
-    lexicons,
-    ({ names, linkWords, stopWords }) =>
-      `${names.capitalizedTerms} ${names.honorifics} ${names.companySuffixes} ${linkWords} ${stopWords}`,
+  commonWords: buildWordSet(lexicons, ({ names, linkWords, stopWords }) =>
+    [names.capitalizedTerms, names.honorifics, names.companySuffixes, linkWords, stopWords].join(
+      ' ',
+    ),
   ),
   capitalizesNouns: lexicons.some(({ names }) => names.capitalizesNouns),
 }));
+
+const getGivenNames = memoizeByLanguages((lexicons) =>
+  buildWordSet(lexicons, ({ names }) => names.givenNames),
+);
+
+export function isGivenName(word: string): boolean {
+  return getGivenNames(LANGUAGES).has(foldText(word));
+}
+
+/** The author's words outside the notes' lines: headings, typed sentences and speaker labels. */
+function collectAuthorWords(draft: Draft, analysis: NotesAnalysis): Set<string> {
+  const texts = [
+    ...draft.sections.map(({ heading }) => heading),
+    ...draft.authoredSentences,
+    ...new Set(analysis.lines.map(({ speaker }) => speaker ?? '')),
+  ];
+  // Editing another part of a sentence does not vouch for a name that was flagged in it.
+  const flaggedWords = draft.flags
+    .filter(({ reason }) => reason === FLAG_REASONS.unknownName)
+    .flatMap(({ text }) => splitWords(text));
+  return new Set(splitWords(texts.join(' ')).filter((word) => !flaggedWords.includes(word)));
+}
+
+function isInNotes(word: string, { languages, linesByKeyword }: NotesAnalysis): boolean {
+  const spellings = [word, word.replace(/s$/, ''), `${word}s`];
+  const lines = getKeywords(spellings.join(' '), languages).flatMap(
+    (stem) => linesByKeyword.get(stem) ?? [],
+  );
+  if (!isGivenName(word)) return lines.length > 0;
+  // "Maria" and "Mario" can share a stem, so a given name must match whole.
+  return lines.some(({ content }) =>
+    splitWords(content).some((other) => spellings.includes(other)),
+  );
+}
+
+/** Whether a capitalised word is a name, judged by the text `before` and `after` it. */
+function isUsedAsName(before: string, after: string, { languages }: NotesAnalysis): boolean {
+  const { honorifics, companySuffixes, capitalizesNouns } = getNameRules(languages);
+  const previousWord = splitWords(before).at(-1) ?? '';
+  const nextWords = splitWords(after).slice(0, OWNER_CUE_REACH);
+  if (honorifics.has(previousWord) || companySuffixes.has(nextWords[0] ?? '')) return true;
+  const isInLabel = LABEL_START.test(before) && LABEL_END.test(after);
+  if (capitalizesNouns || isInLabel) return false;
+  if (CLAUSE_OPENING.test(before)) {
+    return /^ \p{Ll}/u.test(after) && findCues(nextWords.join(' '), languages).has('ownerVerb');
+  }
+  // A translation renames places and institutions.
+  return languages.length === 1 || isGivenName(previousWord);
+}
 
 /** Returns a function that flags the names in a sentence that the author never wrote. */
 export function createNameCheck(
   draft: Draft,
   analysis: NotesAnalysis,
 ): (sentence: MemoSentence) => Flag[] {
-  const { languages, linesByKeyword } = analysis;
-  const { honorifics, companySuffixes, commonWords, capitalizesNouns } = getNameRules(languages);
-  const { givenNames } = getNameRules(LANGUAGES);
-  const headings = draft.sections.map(({ heading }) => heading);
-  const authorWords = new Set(splitWords([...headings, ...draft.authoredSentences].join(' ')));
-  // German capitalises every noun, and a translation renames places and institutions.
-  const isCapitalEvidence = !capitalizesNouns && languages.length === 1;
+  const { commonWords } = getNameRules(analysis.languages);
+  const authorWords = collectAuthorWords(draft, analysis);
+  const isKnownWord = (word: string) =>
+    commonWords.has(word) || authorWords.has(word) || isInNotes(word, analysis);
 
-  const isKnownWord = (word: string) => {
-    if (commonWords.has(word) || authorWords.has(word)) return true;
-    const baseWord = word.replace(/s$/, '');
-    const lines = getKeywords(`${word} ${baseWord} ${baseWord}s`, languages).flatMap(
-      (stem) => linesByKeyword.get(stem) ?? [],
-    );
-    if (!givenNames.has(word)) return lines.length > 0;
-    // "Maria" and "Mario" share a stem, so a given name must match whole.
-    const spellings = [word, baseWord, `${word}s`];
-    return lines.some((line) =>
-      splitWords(line.content).some((other) => spellings.includes(other)),
-    );
-  };
-  for (const speaker of new Set(analysis.lines.map((line) => line.speaker))) {
-    for (const word of splitWords(speaker ?? '')) authorWords.add(word);
-  }
+  return (sentence) => {
+    const names: TextSpan[] = [];
+    for (const { 0: text, index } of sentence.text.matchAll(CAPITALIZED_WORD)) {
+      const start = sentence.start + index;
+      const isFigure = sentence.figures.some(({ span }) => span.start <= start && start < span.end);
+      if (isFigure || isKnownWord(foldText(text))) continue;
 
-  const isName = (run: string, before: string, after: string, isTitle: boolean) => {
-    const words = splitWords(run);
-    const nextWords = splitWords(after).slice(0, OWNER_CUE_REACH);
-    const hasNameMarker =
-      [splitWords(before).at(-1), words[0]].some((word) => honorifics.has(word ?? '')) ||
-      [nextWords[0], words.at(-1)].some((word) => companySuffixes.has(word ?? ''));
-    if (words.some((word) => givenNames.has(word) && !isKnownWord(word))) return true;
-    if (isTitle) return false;
-    if (hasNameMarker) return true;
-    if (!isCapitalEvidence) return !capitalizesNouns && givenNames.has(words[0] ?? '');
-    // A label such as "Key Dates:" is in title case.
-    if (!CLAUSE_OPENING.test(before)) return true;
-    if (words.slice(1).some((word) => !isKnownWord(word))) return !/^\s*(?::|$)/.test(after);
-    return findCues(nextWords.join(' '), languages).has('owner');
-  };
-
-  return (sentence) =>
-    [...sentence.text.matchAll(CAPITALIZED_RUN)].flatMap(({ 0: run, index }) => {
-      const unknownWords = [...run.matchAll(/[^ -]+/g)]
-        .map((match) => ({ word: match[0], start: sentence.start + index + match.index }))
-        .filter(
-          ({ word, start }) =>
-            !sentence.figures.some(({ span }) => span.start <= start && start < span.end) &&
-            !isKnownWord(foldText(word)),
-        );
-      const [first, last] = [unknownWords[0], unknownWords.at(-1)];
       const before = sentence.text.slice(0, index);
-      const after = sentence.text.slice(index + run.length);
-      if (!first || !last || !isName(run, before, after, sentence.sectionIndex === null)) return [];
-      const end = last.start + last.word.length;
-      const text = sentence.text.slice(first.start - sentence.start, end - sentence.start);
-      return createFlag(sentence, FLAG_REASONS.unknownName, { text, start: first.start, end });
-    });
+      const after = sentence.text.slice(index + text.length);
+      const previousName = names.at(-1);
+      // A title can be in title case, so its capitals prove nothing.
+      const isTitle = sentence.sectionIndex === null;
+      if (previousName?.end === start - 1 && !isTitle) {
+        previousName.text += before.slice(-1) + text;
+        previousName.end = start + text.length;
+      } else if (isGivenName(text) || (!isTitle && isUsedAsName(before, after, analysis))) {
+        names.push({ text, start, end: start + text.length });
+      }
+    }
+    return names.map((name) => createFlag(sentence, FLAG_REASONS.unknownName, name));
+  };
 }

@@ -1,18 +1,19 @@
 import { guardFigures, type Figure, type FigureResult } from '../figures';
 import { isUncoveredSection } from '../formats';
 import { findCues, getKeywords, type CueKind, type NoteLine, type NotesAnalysis } from '../notes';
-import type { CheckedMemo, Flag, MemoContent, TextLocation } from '../records';
+import type { CheckedMemo, Flag, TextLocation } from '../records';
 import { splitSentences, type TextSpan } from '../text';
-import { getLineClauses, type NoteClause } from './clauses';
-import { mapPassages } from './passages';
+import { getLineClauses, splitClauses, type Clause, type NoteClause } from './clauses';
+import { getPassages } from './passages';
 import { traceSentence } from './sources';
 
-/** Memo text and the author's earlier input, before flags are computed. */
-export type Draft = Omit<CheckedMemo, 'flags' | 'wordCount'>;
+/** New memo text. Its `flags` are the earlier version's and the model's, not yet located. */
+export type Draft = Omit<CheckedMemo, 'wordCount'>;
 
 export interface MemoSentence extends TextSpan, TextLocation {
   isAuthored: boolean;
   figures: FigureResult[];
+  clauses: Clause[];
   cues: ReadonlySet<CueKind>;
   stems: string[];
   /** Best match first. */
@@ -26,37 +27,32 @@ export interface FigureOrigin {
   line: NoteLine;
 }
 
-/** Runs the number guard over `draft`, and traces each sentence of the result to the notes. */
-export function readMemo(
-  draft: Draft,
-  analysis: NotesAnalysis,
-  { canRewrite }: { canRewrite: boolean },
-): { content: MemoContent; sentences: MemoSentence[] } {
-  const authoredSentences = new Set(draft.authoredSentences);
-  const sentences: MemoSentence[] = [];
-  const content = mapPassages(draft, ({ sectionIndex, text }) => {
-    if (isUncoveredSection(text)) return text;
-    const lockedSpans = splitSentences(text).filter(
-      (span) => !canRewrite || authoredSentences.has(span.text),
-    );
-    const guarded = guardFigures(text, analysis.figureIndex, draft.language, { lockedSpans });
-    for (const span of splitSentences(guarded.text)) {
-      const figures = guarded.results.filter(
-        (result) => span.start <= result.span.start && result.span.start < span.end,
+/** Traces each sentence of `draft`, and each figure in it, to the notes. */
+export function readMemo(draft: Draft, analysis: NotesAnalysis): MemoSentence[] {
+  return getPassages(draft).flatMap(({ sectionIndex, text }) => {
+    if (isUncoveredSection(text)) return [];
+    const lockedSpans = [{ start: 0, end: text.length }];
+    const { results } = guardFigures(text, analysis.figureIndex, draft.language, { lockedSpans });
+    return splitSentences(text).map((span) => {
+      const figures = results.filter(
+        ({ span: { start } }) => span.start <= start && start < span.end,
       );
-      sentences.push({
+      return {
         ...span,
         sectionIndex,
-        isAuthored: authoredSentences.has(span.text),
+        isAuthored: draft.authoredSentences.includes(span.text),
         figures,
+        clauses: splitClauses(
+          span,
+          figures.map((figure) => figure.span),
+          analysis.languages,
+        ),
         cues: findCues(span.text, analysis.languages),
         stems: [...new Set(getKeywords(span.text, analysis.languages))],
         sources: traceSentence(span.text, figures, analysis),
-      });
-    }
-    return guarded.text;
+      };
+    });
   });
-  return { content, sentences };
 }
 
 export function getLineOrigins(line: NoteLine, analysis: NotesAnalysis): FigureOrigin[] {

@@ -8,6 +8,7 @@ export const FLAG_REASONS = {
   unconfirmed: 'Your notes mark this as not confirmed',
   questioned: 'Your notes put a question mark on this',
   noOwner: 'Your notes name no owner for this action',
+  otherOwner: (owner: string) => `Your notes give this to ${owner}`,
   unknownName: 'This name is not in your notes',
   removed: 'You removed this from an earlier version',
 } as const;

@@ -1,7 +1,7 @@
 import { findFigures } from '../figures';
 import type { CueLexicon } from '../languages/schema/cues';
 import { analyzeNotes, findCues, getKeywords, type NoteLine } from '../notes';
-import { getLinkWords } from '../notes/joinWrappedRows';
+
 import {
   CODE_FENCE,
   formatTableRow,
@@ -11,7 +11,7 @@ import {
   removeBullet,
   removeInlineMarkup,
 } from '../notes/markup';
-import { memoizeByLanguages, parseWordList, splitWords } from '../notes/words';
+import { endsWithLinkWord, memoizeByLanguages, splitWordList, splitWords } from '../notes/words';
 import type { Language } from '../records';
 import { capitalizeSentence, LIST_MARKER } from './passages';
 import { hasAnyCue } from './readMemo';
@@ -26,7 +26,7 @@ const MIN_CONTENT_RATIO = 0.6;
 const getPatterns = memoizeByLanguages((lexicons) => {
   const buildSource = (getWordList: (register: CueLexicon['register']) => string) => {
     const phrases = lexicons
-      .flatMap(({ register }) => parseWordList(getWordList(register)))
+      .flatMap(({ register }) => splitWordList(getWordList(register)))
       .sort((left, right) => right.length - left.length)
       .map((phrase) => phrase.replace(/,?_/g, ',?\\s+').replace(/'/g, "['’]"));
     return `(?:${phrases.join('|')})(?:(?<=['’,])|(?![\\p{L}\\d-]))`;
@@ -93,7 +93,7 @@ function removePhrases(sentence: string, kind: 'filler' | 'hedge', language: Lan
     // Removal would break "a possibly urgent" and strengthen "not really".
     const previousWord = splitWords(sentence.slice(0, offset)).at(-1) ?? '';
     const isBound =
-      getLinkWords([language]).has(previousWord) ||
+      endsWithLinkWord(sentence.slice(0, offset), [language]) ||
       findCues(previousWord, [language]).has('negation');
     return isBound ? phrase : '';
   });

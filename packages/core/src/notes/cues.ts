@@ -2,7 +2,7 @@ import type { CuePhrases } from '../languages/schema/cues';
 import type { Language } from '../records';
 import { foldText } from '../text';
 import { groupBy } from './groupBy';
-import { memoizeByLanguages, parseWordList, splitWords } from './words';
+import { memoizeByLanguages, splitWordList, splitWords } from './words';
 
 export type CueKind = keyof CuePhrases;
 
@@ -38,7 +38,7 @@ const getPhraseIndex = memoizeByLanguages((lexicons) => {
   const phrases = lexicons
     .flatMap((lexicon) => Object.entries(lexicon.phrases) as [CueKind, string][])
     .flatMap(([kind, wordList]) =>
-      parseWordList(foldText(wordList)).map((entry) => ({
+      splitWordList(foldText(wordList)).map((entry) => ({
         kind,
         patterns: entry.split('_').map(parseWordPattern),
       })),

@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '../records';
-import { memoizeByLanguages, parseWordList } from './words';
+import { memoizeByLanguages, splitWordList } from './words';
 
 const WINDOW_COUNT = 4;
 const WINDOW_LENGTH = 800;
@@ -11,8 +11,8 @@ const MIN_MARGIN = 2;
 const MIN_RATIO = 2.5;
 
 const getProfile = memoizeByLanguages((lexicons) => ({
-  words: new Set(lexicons.flatMap((list) => parseWordList(`${list.linkWords} ${list.stopWords}`))),
-  spellings: lexicons.flatMap((lexicon) => parseWordList(lexicon.spellings)),
+  words: new Set(lexicons.flatMap((list) => splitWordList(`${list.linkWords} ${list.stopWords}`))),
+  spellings: lexicons.flatMap((lexicon) => splitWordList(lexicon.spellings)),
 }));
 
 /** Evenly spaced windows of `text`, so that the cost is constant. */

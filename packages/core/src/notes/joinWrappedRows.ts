@@ -1,6 +1,6 @@
 import type { Language } from '../records';
 import type { Row } from './rows';
-import { buildWordSet, memoizeByLanguages, splitWords } from './words';
+import { endsWithLinkWord } from './words';
 
 const MIN_WRAP_WIDTH = 40;
 const MAX_WRAP_WIDTH = 130;
@@ -8,11 +8,9 @@ const MAX_WRAP_WIDTH = 130;
 const FULL_WIDTH_RATIO = 0.85;
 const WIDTH_PERCENTILE = 0.85;
 const MIN_UNFINISHED_RATIO = 0.2;
+/** A comma, or an unclosed Markdown link. */
+const OPEN_END = /(?:,|\[[^\]]*)$/;
 const SENTENCE_END = /[.!?:;>]["'”»)*]*$/;
-
-export const getLinkWords = memoizeByLanguages((lexicons) =>
-  buildWordSet(lexicons, (lexicon) => lexicon.linkWords),
-);
 
 function measureWidth(text: string): number {
   return text.normalize('NFC').replace(/\s{2,}/g, ' ').length;
@@ -29,16 +27,12 @@ function canContinue(row: Row, next: Row): boolean {
  * row counts as wrapped only when many full rows end in a link word or a comma.
  */
 function findContinuations(rows: readonly Row[], languages: readonly Language[]): Set<Row> {
-  const linkWords = getLinkWords(languages);
   const breaks = rows.flatMap((row, index) => {
     const next = rows[index + 1];
     if (!next || SENTENCE_END.test(row.text.slice(-4)) || !canContinue(row, next)) return [];
     const width = measureWidth(row.text);
     if (width < MIN_WRAP_WIDTH || width > MAX_WRAP_WIDTH) return [];
-    const lastWord = splitWords(row.text).at(-1) ?? '';
-    const isUnfinished = /\p{L}\p{M}?$/u.test(row.text)
-      ? linkWords.has(lastWord)
-      : row.text.endsWith(',');
+    const isUnfinished = OPEN_END.test(row.text) || endsWithLinkWord(row.text, languages);
     return { next, width, isUnfinished };
   });
   const widths = breaks.map(({ width }) => width).sort((left, right) => left - right);

@@ -10,7 +10,8 @@ export interface Turn {
   contentStart: number;
 }
 
-const LABEL = /^(\p{L}[\p{L}\p{M}.'’-]{0,30}(?:\s+[\p{L}\p{M}\d.'’-]{1,30}){0,2})\s*:\s+/u;
+const LABEL =
+  /^(\p{L}[\p{L}\p{M}.'’-]{0,30}(?:\s+[\p{L}\p{M}\d.'’-]{1,30}){0,2})(?:\s+\([^()]{1,30}\))?\s*:\s+/u;
 const TOPIC_CUES: readonly CueKind[] = ['ask', 'decision', 'risk', 'deadline', 'metric', 'owner'];
 const SAMPLE_SIZE = 30;
 const SAMPLE_LENGTH = 200;

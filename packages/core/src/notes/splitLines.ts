@@ -2,9 +2,8 @@ import type { Language } from '../records';
 import { splitSentences, type TextSpan } from '../text';
 import { sliceSpan } from '../text/textSpan';
 import { matchCues, type CueKind } from './cues';
-import { getLinkWords } from './joinWrappedRows';
 import { LETTER_OR_DIGIT } from './markup';
-import { splitWords } from './words';
+import { endsWithLinkWord, splitWords } from './words';
 
 const MAX_LINE_LENGTH = 300;
 const TOKEN = new RegExp(String.raw`\(?https?://\S+|\S{1,${MAX_LINE_LENGTH}}`, 'gi');
@@ -36,7 +35,7 @@ const BREAK_SCORES = { forbidden: 0, afterLinkWord: 1, word: 2, punctuation: 3, 
 /** Scores a line break before each token. */
 function scoreBreaks(tokens: readonly TextSpan[], options: SplitOptions): number[] {
   const words = tokens.map((token) => splitWords(token.text)[0] ?? '');
-  const linkWords = getLinkWords(options.languages);
+
   const clauseStarts = new Set(
     matchCues(words, options.languages)
       .filter(({ kind }) => kind === 'clauseStart')
@@ -44,10 +43,10 @@ function scoreBreaks(tokens: readonly TextSpan[], options: SplitOptions): number
   );
   return tokens.map((token, index) => {
     if (options.isInsideFigure(token.start)) return BREAK_SCORES.forbidden;
-    if (linkWords.has(words[index - 1] ?? '')) return BREAK_SCORES.afterLinkWord;
+    const previousText = tokens[index - 1]?.text ?? '';
+    if (endsWithLinkWord(previousText, options.languages)) return BREAK_SCORES.afterLinkWord;
     if (clauseStarts.has(index)) return BREAK_SCORES.clause;
-    const followsPunctuation = /[,;:]$/.test(tokens[index - 1]?.text ?? '');
-    return followsPunctuation ? BREAK_SCORES.punctuation : BREAK_SCORES.word;
+    return /[,;:]$/.test(previousText) ? BREAK_SCORES.punctuation : BREAK_SCORES.word;
   });
 }
 

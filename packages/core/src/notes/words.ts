@@ -5,12 +5,14 @@ import { foldText } from '../text';
 
 const WORD = /[\p{L}\p{N}]+/gu;
 
+const MAX_LINK_WORD_LENGTH = 12;
+
 /** The folded runs of letters and digits in `text`. */
 export function splitWords(text: string): string[] {
   return foldText(text).match(WORD) ?? [];
 }
 
-export function parseWordList(wordList: string): string[] {
+export function splitWordList(wordList: string): string[] {
   return wordList.trim().split(/\s+/);
 }
 
@@ -33,4 +35,14 @@ export function memoizeByLanguages<Value>(
     cache.set(key, value);
     return value;
   };
+}
+
+const getLinkWords = memoizeByLanguages(
+  (lexicons) => new Set(lexicons.flatMap(({ linkWords }) => splitWordList(linkWords))),
+);
+
+/** Accents count here: the Italian "e" is a link word, and "è" is not. */
+export function endsWithLinkWord(text: string, languages: readonly Language[]): boolean {
+  const lastWord = text.slice(-MAX_LINK_WORD_LENGTH).split(/\s/).at(-1) ?? '';
+  return getLinkWords(languages).has(lastWord.toLowerCase().normalize('NFC'));
 }

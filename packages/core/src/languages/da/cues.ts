@@ -23,9 +23,11 @@ export const cues: CueLexicon = {
     before: 'før til',
     action: 'skal må vil_*e tiltag opgave* følger_op følge_op sender leverer næste_skridt todo',
     owner: 'ansvar* ejer ejes leder ledes følger_op tovholder',
+    ownerVerb: 'har_ansvar* er_ansvarlig',
     missingOwner: `nogen_skal nogen_må nogen_bør ingen_ejer ingen_ansvarlig ingen_har_ansvar*
       uden_ejer uden_ansvarlig mangler_ansvarlig hvem_tager`,
     impersonalAction: 'der_skal_*es todo',
+    obligation: 'skal',
     qualifier: 'estim* anslå* skøn* forbehold forudsat forudsæt* betinget',
     caveat: 'urevider* ikke_revider* foreløbig* ekskl eksklusiv* før_skat ikke_*_revider*',
     approximation: 'ca cirka omtrent omkring næsten op_til mindst højst maks mere_end mindre_end',
@@ -33,16 +35,20 @@ export const cues: CueLexicon = {
     impliedNegation: `mangl* afvis* afsl* nægt* udestår venter afvent* fortsat stadig uændre*
       ubetalt uløst umulig* udsat udskudt stop* aflys* utilfreds* utilstrækkelig* enstemmig* nul
       kun`,
+    exception: 'før uden',
     uncertainty: `ikke_bestemt ikke_besluttet ikke_afgjort ikke_afklaret ikke_bekræftet
       ingen_beslutning uafklare* usikker* usikre uklar* ukendt mistanke`,
     unconfirmed: 'tbc tbd ubekræftet skal_bekræftes skal_tjekkes dobbelttjek*',
     hedge: 'måske muligvis sandsynligvis formentlig jeg_tror forhåbentlig',
     tentative: `kan kunne bør ville hvorvidt om_vi hvis såfremt mulig* overvej* vurder* foresl*
-      antag* tror synes virker håber åben åbent spørgsmål*`,
+      antag* tror synes virker håber åben åbent spørgsmål* udestår`,
     projection: 'vent* forvent* plan* mål* prognose* over under',
     correction: `egentlig faktisk rettelse rettet_til korriger* jeg_mener undskyld nej_vent
       skal_være ændret_til flyttet_til udskudt_til justeret_til`,
     replacement: 'ikke i_stedet_for',
+    alternative: 'eller',
+    attribution: 'siger sagde mener',
+    comparison: 'op ned budget* sidste forrige',
     metric: `omsætning* indtægt* salg resultat* overskud* margin* kassebeholdning* likvid* gæld
       egenkapital* ebitda årsværk ansatte ordrebeholdning* saldo`,
     attendance: 'til_stede tilstede deltagere fravær* afbud referent* dirigent ordstyrer dagsorden',
@@ -51,7 +57,7 @@ export const cues: CueLexicon = {
     reference: 'dette det denne disse han hun',
     interrogative: `hvem hvad hvornår hvor hvorfor hvordan hvilke* skal bør kan er har vil bliver
       må`,
-    clauseStart: 'men og_så og_vi og_det så_vi fordi desuden derudover mens til_sidst',
+    clauseStart: 'men og_så og_vi og_det så_vi fordi desuden derudover mens til_sidst ikke_kun',
   },
   names: {
     honorifics: 'hr fru dr',

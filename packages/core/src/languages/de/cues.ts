@@ -25,9 +25,11 @@ export const cues: CueLexicon = {
     action: `muss müssen soll sollen wird todo to_do maßnahme* aufgabe* nächste_schritte kümmert
       klärt klären schickt liefert`,
     owner: 'verantwort* zuständig* übernimmt leitet kümmert federführ*',
+    ownerVerb: 'verantwortet',
     missingOwner: `jemand_muss jemand_soll* muss_jemand sollte_jemand niemand_*_zuständig
       niemand_zuständig kein_verantwortlich* ohne_verantwortlich* wer_übernimmt wer_kümmert`,
     impersonalAction: 'muss_*_werden müssen_*_werden muss_noch_*_werden man_muss todo',
+    obligation: 'muss müssen',
     qualifier: 'geschätzt* schätzung* vorbehalt* vorausgesetzt',
     caveat: `ungeprüft* untestiert* nicht_testiert nicht_geprüft vorläufig* unverbindlich* zzgl
       zuzüglich exkl vor_steuern nicht_*_geprüft`,
@@ -37,17 +39,22 @@ export const cues: CueLexicon = {
     impliedNegation: `fehl* mangel* abgelehnt lehnt verweiger* verzicht* aussteh* steht_*_aus offen
       weiterhin unverändert* unbezahlt* ungelöst* ungenutzt* unmöglich verschoben gestoppt abgesagt
       unzufrieden unzureichend* einstimmig* entfäll* null nur`,
+    exception: 'vor ohne',
     uncertainty: `nicht_entschieden nicht_beschlossen nicht_bestätigt keine_entscheidung noch_offen
       unentschieden ungeklärt unklar* unsicher* unbekannt verdacht`,
     unconfirmed: 'tbc tbd unbestätigt* noch_zu_bestätigen noch_zu_prüfen',
     hedge: `vielleicht eventuell evtl möglicherweise vermutlich wahrscheinlich ich_glaube womöglich
       anscheinend hoffentlich`,
     tentative: `kann können könnte* soll* dürfte* würde* ob falls wenn sofern voraussichtlich
-      möglich* erwäg* prüf* geprüft vorschlag* annahme* glaub* schein* hoff* offen frage*`,
+      möglich* erwäg* prüf* geprüft vorschlag* annahme* glaub* schein* hoff* offen frage* aussteh*
+      steht_*_aus`,
     projection: 'erwart* plan* geplant ziel* prognos* über unter',
     correction: `eigentlich tatsächlich korrektur korrigiert berichtig* ich_meine sorry nein_doch
       richtig_ist geändert_auf verschoben_auf`,
     replacement: 'nicht statt anstatt anstelle_von',
+    alternative: 'oder',
+    attribution: 'sagt sagte meint',
+    comparison: 'um budget* vorjahr* vormonat*',
     metric: `umsatz* umsätze erlös* einnahmen ergebnis gewinn* marge* liquidität kontostand kasse
       schulden eigenkapital ebit ebitda auslastung auftragsbestand mitarbeiterzahl`,
     attendance: `anwesend* abwesend* teilnehmende teilnehmer entschuldigt protokollführ*
@@ -57,8 +64,8 @@ export const cues: CueLexicon = {
     reference: 'dies diese dieser dieses dafür es er sie',
     interrogative: `wer was wann wo warum wie welche* soll* kann können ist sind hat haben wird
       wollen gibt müssen`,
-    clauseStart: `aber und_dann und_wir außerdem weil allerdings während sondern danach
-      schließlich`,
+    clauseStart: `aber und_dann und_wir außerdem weil allerdings während sondern danach schließlich
+      nicht_nur`,
   },
   names: {
     honorifics: 'herr herrn frau dr prof',

@@ -13,11 +13,12 @@ export const cues: CueLexicon = {
   spellings: '_th _wh ly_ ght ould ed_ ship',
   inflectionSuffixes: 's es ed ing e y ies ied ly al als ment ments ion ions',
   phrases: {
-    ask: `ask asks asked asking request* approve authorise authorize sign_off need_approval
-      needs_approval for_approval approval_needed approval_required approval_is seek*
-      decision_needed decision_required must_decide to_decide need_a_decision we_need i_need
-      need_help need_intro* help_with propose proposes proposing recommend recommends go_ahead
-      green_light`,
+    ask: `ask approve authorise authorize sign_off need_approval needs_approval for_approval
+      approval_needed approval_required approval_is seek* decision_needed decision_required
+      must_decide to_decide need_a_decision we_need i_need need_help need_intro* help_with propose
+      proposes proposing recommend recommends go_ahead green_light request requested requesting
+      requests_approval requests_a requests_the ask_for asks_for asks_the asks_that is_asked
+      are_asked asking_for asking_the`,
     decision: `decide* decision* agreed approved resolved resolution voted adopted rejected chose
       chosen elected unanimous* signed_off`,
     risk: `risk* threat* concern concerns concerned worried worry exposure exposed breach* blocked
@@ -31,14 +32,16 @@ export const cues: CueLexicon = {
     before: 'by before',
     action: `will must shall needs_to need_to has_to have_to going_to plan_to plans_to action
       actions todo to_do follow_up next_step* owes owe sends to_send to_finish to_deliver`,
-    owner: `owns own owner owners owned responsible accountable leads led_by assigned in_charge owes
-      handles`,
+    owner: `owns own owner owners owned responsible accountable led_by assigned in_charge owes
+      handles leads_the leads_on leads_this is_leading`,
+    ownerVerb: 'owns will_own is_responsible will_lead',
     missingOwner: `someone_must someone_should someone_needs someone_has_to someone_to someone_ought
       someone_will somebody_must somebody_should somebody_needs somebody_has_to somebody_to
       somebody_will nobody_owns no_one_owns no_owner no_*_owner without_an_owner needs_an_owner
       owner_tbc owner_tbd unassigned unowned who_owns_this who_owns_it`,
     impersonalAction: `must_be_*ed needs_to_be_*ed need_to_be_*ed has_to_be_*ed have_to_be_*ed
       must_be_sent must_be_told must_be_paid needs_to_be_sent needs_to_be_done todo`,
+    obligation: 'need_to must have_to',
     qualifier: `estimate estimated estimates subject_to conditional* contingent provided_that
       indicative`,
     caveat: `unaudited not_audited not_yet_audited pre_audit before_audit preliminar* prelim
@@ -55,6 +58,7 @@ export const cues: CueLexicon = {
       unwilling unnecessary unfinished unanimous* unapproved unanswered unsuccessful unsupported
       untested dissatisf* disagree* incomplete insufficient impossible irrevers* irrevocabl* non
       flat stable same intact behind below short off_track only`,
+    exception: 'until before unless without',
     uncertainty: `not_decided not_yet_decided not_been_decided no_decision undecided not_confirmed
       not_yet_confirmed not_been_confirmed not_sure unsure unclear uncertain unknown open_question
       still_open remains_open suspected rumour* rumor*`,
@@ -64,12 +68,15 @@ export const cues: CueLexicon = {
     tentative: `may might could would should whether if unless likel* unlikely possib* potential*
       probab* consider* propos* suggest* appear* seem* think* thought believ* guess* hope* suspect*
       tentative* pending await* open question* review* evaluat* option* depend* reportedly
-      apparently presumably arguably`,
+      apparently presumably arguably yet_to to_be_decided remain*`,
     projection: 'expect* plan* target* aim* forecast* project* assum* once some over under up_to',
     correction: `actually correction corrected scratch_that i_mean i_meant sorry make_that
       should_read should_be no_wait revised_to restated updated_to changed_to moved_to pushed_to
       slipped_to slips_to turns_out`,
     replacement: 'not instead_of rather_than',
+    alternative: 'or',
+    attribution: 'says said reports thinks',
+    comparison: 'up down budget* last prior previous',
     metric: `revenue* rev sales turnover arr mrr bookings ebitda ebit profit* margin* cash burn
       runway churn headcount debt leverage liquidity capex opex valuation nps retention backlog
       pipeline balance`,
@@ -81,7 +88,7 @@ export const cues: CueLexicon = {
     interrogative: `who what when where why how which should shall can could do does did is are was
       were will would has have any anyone anything`,
     clauseStart: `but and_then and_also and_we and_the and_i so also then however although whereas
-      while because anyway okay finally secondly next_thing another_thing`,
+      while because anyway okay finally secondly next_thing another_thing not_only not_just`,
   },
   names: {
     honorifics: 'mr mrs ms miss dr prof sir',
@@ -96,7 +103,8 @@ export const cues: CueLexicon = {
       council finance financial legal sales marketing operations operating engineering product
       technology security support compliance procurement audit human resources customer success
       annual general meeting option phase plan series project program programme quarter year united
-      states kingdom european union europe english internet nobody someone everyone`,
+      states kingdom european union europe english internet nobody someone everyone american british
+      french dutch spanish swiss swedish danish norwegian nordic irish polish chinese italian`,
     capitalizesNouns: false,
   },
   register: {

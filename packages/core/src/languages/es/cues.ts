@@ -22,9 +22,11 @@ export const cues: CueLexicon = {
     action: `debe deben deberá hay_que tiene_que tenemos_que va_a vamos_a acción acciones tarea*
       próximos_pasos enviará envía llamará`,
     owner: 'responsable* a_cargo encarg* lidera dirige asignad*',
+    ownerVerb: 'es_responsable se_encarga',
     missingOwner: `alguien_debe* alguien_tiene_que sin_responsable no_hay_responsable
       nadie_se_encarga quién_se_encarga`,
     impersonalAction: 'hay_que habrá_que',
+    obligation: 'por_hacer',
     qualifier: 'estim* sujeto_a sujeta_a sujeto_al condicionad* siempre_que',
     caveat: `sin_auditar no_auditad* provisional* preliminar* sin_iva antes_de_impuestos
       no_*_auditad* no_*_*_auditad*`,
@@ -33,17 +35,21 @@ export const cues: CueLexicon = {
     negation: 'no ni nunca jamás ningún ninguna ninguno nadie nada sin tampoco',
     impliedNegation: `falta* carec* ausen* rechaz* nieg* pendiente* sigue* espera* impagad*
       imposible aplaz* suspend* cancel* descart* evit* insatisf* insuficiente* unanim* cero solo`,
+    exception: 'hasta sin',
     uncertainty: `no_decidido sin_decidir no_está_decidid* no_se_ha_decidido no_confirmad*
       no_está_claro inciert* desconoc* sospech*`,
     unconfirmed: `tbc tbd por_confirmar a_confirmar sin_confirmar pendiente_de_confirma*
       por_verificar`,
     hedge: 'quizá quizás tal_vez a_lo_mejor posiblemente probablemente creo_que parece_que',
     tentative: `puede* podría* debería* sería* si posib* estudi* evalu* propon* propuesta* supon*
-      cree* creo parece* pendiente* abiert* cuestión`,
+      cree* creo parece* pendiente* abiert* cuestión queda*`,
     projection: 'prev* esper* plan* objetivo* hasta',
     correction: `en_realidad realmente corrección corregid* corrijo rectific* quiero_decir perdón
       mejor_dicho aplazad*_al cambiad*_a revisad*_a`,
     replacement: 'no en_vez_de en_lugar_de',
+    alternative: 'o',
+    attribution: 'dice dijo',
+    comparison: 'presupuest* pasado anterior',
     metric: `ingresos facturación ventas resultado beneficio* margen caja tesorería liquidez deuda*
       plantilla ebitda saldo`,
     attendance: 'asistentes ausentes participantes orden_del_día',
@@ -52,8 +58,8 @@ export const cues: CueLexicon = {
     reference: 'esto eso este ello ella ellos',
     interrogative: `quién qué cuándo dónde por_qué cómo cuánt* cuál* debemos deberíamos podemos
       hay`,
-    clauseStart: `pero y_luego y_también luego además porque entonces aunque sin_embargo
-      por_último`,
+    clauseStart: `pero y_luego y_también luego además porque entonces aunque sin_embargo por_último
+      no_solo`,
   },
   names: {
     honorifics: 'sr sra srta señor señora doña dr dra',

@@ -22,9 +22,11 @@ export const cues: CueLexicon = {
     action: `doit doivent devra faut faudra va vont action actions à_faire todo prochaine_étape
       prochaines_étapes enverra envoie`,
     owner: 'responsable* en_charge chargé* se_charge pilote* porté_par s_occupe',
+    ownerVerb: 'est_responsable se_charge',
     missingOwner: `quelqu_un_doit quelqu_un_devr* aucun_responsable pas_de_responsable
       sans_responsable qui_s_en_occupe qui_s_en_charge`,
     impersonalAction: 'il_faut_*er il_faudra_*er todo',
+    obligation: 'à_faire',
     qualifier: 'estim* sous_réserve à_condition indicatif',
     caveat: `non_audit* pas_audit* provisoire* préliminaire* hors_taxe* ht avant_impôt* pas_*_audit*
       pas_*_*_audit*`,
@@ -34,16 +36,20 @@ export const cues: CueLexicon = {
     impliedNegation: `manqu* absen* refus* rejet* rest* attente attend* toujours inchangé* impayé*
       impossible report* suspend* arrêt* annul* quitt* renonc* insatisf* insuffisan* unanim* zéro
       seul*`,
+    exception: 'avant sans',
     uncertainty: `pas_décidé* pas_encore_décidé* non_décidé* pas_tranché* pas_confirmé*
       aucune_décision pas_sûr incertain* indécis* inconnu* en_suspens soupçon*`,
     unconfirmed: 'tbc tbd à_confirmer à_vérifier non_confirmé*',
     hedge: 'peut_être probablement éventuellement je_pense je_crois sans_doute apparemment',
     tentative: `peut peuvent pourrai* devrai* serai* aurai* si possib* envisag* étudi* propos*
-      hypoth* pens* sembl* espér* ouvert* question*`,
+      hypoth* pens* sembl* espér* ouvert* question* reste restent`,
     projection: 'prév* attendu* objectif* vise*',
     correction: `en_fait en_réalité correction corrigé* rectifi* je_veux_dire pardon plutôt
       reporté_au reportée_au décalé_au révisé_à`,
     replacement: 'pas non au_lieu_de au_lieu_du',
+    alternative: 'ou',
+    attribution: 'dit annonce',
+    comparison: 'budget* dernier dernière précédent*',
     metric: `chiffre_d_affaires revenu* recettes ventes résultat bénéfice* marge* trésorerie dette*
       effectif* ebitda solde`,
     attendance: `présents présent_es excusé* absents participants ordre_du_jour feuille_de_présence
@@ -53,7 +59,8 @@ export const cues: CueLexicon = {
     reference: 'cela ceci ce cette il elle ils elles',
     interrogative: `qui que quoi quand où pourquoi comment combien quel* est_ce faut_il doit_on
       peut_on devons_nous`,
-    clauseStart: 'mais et_puis ensuite et_on et_nous donc parce_que cependant par_ailleurs enfin',
+    clauseStart: `mais et_puis ensuite et_on et_nous donc parce_que cependant par_ailleurs enfin
+      non_seulement`,
   },
   names: {
     honorifics: 'monsieur madame mme mlle dr',

@@ -22,9 +22,11 @@ export const cues: CueLexicon = {
     action: `deve devono dovrà dobbiamo devo bisogna occorre azione azioni da_fare todo
       prossimi_passi invierà invia`,
     owner: 'responsabil* incaric* a_cura_di si_occupa se_ne_occupa guida referente',
+    ownerVerb: 'è_responsabile si_occupa',
     missingOwner: `qualcuno_deve qualcuno_dovr* nessun_responsabile senza_responsabile
       nessuno_se_ne_occupa chi_se_ne_occupa`,
     impersonalAction: 'bisogna_*re occorre_*re todo',
+    obligation: 'da_fare',
     qualifier: 'stim* con_riserva soggetto_a soggetta_a subordinat* a_condizione salvo',
     caveat: `non_revisionat* non_certificat* non_verificat* provvisori* preliminar* iva_esclusa
       ante_imposte non_*_revisionat* non_*_certificat* non_audit*`,
@@ -32,16 +34,20 @@ export const cues: CueLexicon = {
     negation: 'non no mai nessun* niente nulla senza',
     impliedNegation: `manc* assen* priv* rifiut* respin* rest* attesa ancora invariat* impossibil*
       rinvi* sospes* annull* abbandon* insoddisf* insufficient* unanim* zero solo`,
+    exception: 'prima senza',
     uncertainty: `non_deciso non_ancora_deciso non_è_deciso da_decidere nessuna_decisione
       non_confermat* incert* sconosciut* in_sospeso sospett*`,
     unconfirmed: 'tbc tbd da_confermare da_verificare',
     hedge: 'forse magari probabilmente penso_che credo_che',
     tentative: `può possono potrebbe* dovrebbe* sarebbe* se possibil* valut* propo* ipote* pens*
-      sembr* sper* apert* question*`,
+      sembr* sper* apert* question* resta*`,
     projection: 'prev* attes* pian* obiettiv* oltre fino_a',
     correction: `in_realtà anzi correzione corretto_a rettific* volevo_dire scusa scusate
       spostat*_al rinviat*_al rivist*_a`,
     replacement: 'non invece_di anziché',
+    alternative: 'o oppure',
+    attribution: 'dice sostiene',
+    comparison: 'budget scorso precedente',
     metric: `ricavi fatturato vendite risultato utile margin* cassa liquidità debit* organico ebitda
       saldo`,
     attendance: 'presenti assenti partecipanti ordine_del_giorno verbalizz*',
@@ -49,7 +55,7 @@ export const cues: CueLexicon = {
     person: 'io noi lui lei loro',
     reference: 'questo questa ciò esso lui lei',
     interrogative: 'chi che cosa quando dove perché come quant* qual* dobbiamo dovremmo possiamo',
-    clauseStart: 'ma e_poi poi inoltre perché quindi però mentre tuttavia infine',
+    clauseStart: 'ma e_poi poi inoltre perché quindi però mentre tuttavia infine non_solo',
   },
   names: {
     honorifics: 'sig signor signora dott dottor dottoressa ing avv',

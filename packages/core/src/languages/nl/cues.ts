@@ -23,9 +23,11 @@ export const cues: CueLexicon = {
     action: `moet moeten zal zullen gaat gaan actie acties actiepunt* todo volgende_stap* stuurt
       levert regelt`,
     owner: 'verantwoordelijk* eigenaar trekker leidt pakt regelt actiehouder',
+    ownerVerb: 'is_verantwoordelijk',
     missingOwner: `iemand_moet moet_iemand iemand_zou geen_eigenaar zonder_eigenaar
       geen_verantwoordelijke niemand_is_verantwoordelijk wie_pakt`,
     impersonalAction: 'moet_worden moeten_worden moet_*_worden moet_nog_*_worden todo',
+    obligation: 'moet moeten',
     qualifier: 'geschat* schatting* voorbehoud mits op_voorwaarde indicatie*',
     caveat: `ongecontroleerd* niet_gecontroleerd* niet_geaudit* voorlopig* excl exclusief
       voor_belasting* niet_*_gecontroleerd* ongeaudit*`,
@@ -35,16 +37,20 @@ export const cues: CueLexicon = {
     impliedNegation: `ontbre* mist gebrek afgewezen weiger* open* wacht* blijf* ongewijzigd*
       onbetaald* onopgelost* onmogelijk uitgesteld gestopt geannuleerd ontevreden onvoldoende
       unaniem nul alleen slechts`,
+    exception: 'tenzij zonder',
     uncertainty: `niet_besloten niet_beslist niet_bevestigd geen_besluit nog_open onbeslist
       onduidelijk* onzeker* onbekend`,
     unconfirmed: 'tbc tbd ntb onbevestigd* nog_te_bevestigen nog_checken',
     hedge: 'misschien wellicht waarschijnlijk vermoedelijk ik_denk hopelijk blijkbaar',
     tentative: `kan kunnen zou zouden of als indien mogelijk* overwe* onderzo* voorstel* aanname*
-      denk* lijkt hoop* hopen open vraag`,
+      denk* lijkt hoop* hopen open vraag nog_te`,
     projection: 'verwacht* plan* gepland doel* prognose* tot',
     correction: `eigenlijk correctie gecorrigeerd ik_bedoel sorry nee_wacht moet_zijn gewijzigd_naar
       verplaatst_naar verschoven_naar bijgesteld`,
     replacement: 'niet in_plaats_van ipv',
+    alternative: 'of',
+    attribution: 'zegt zei',
+    comparison: 'omhoog omlaag begro* vorig*',
     metric: `omzet* inkomsten verkoop resultaat winst* marge* kas kaspositie liquiditeit schuld*
       reserve* ebitda saldo`,
     attendance: 'aanwezig* afwezig* deelnemers notulist notulen agenda rondvraag',
@@ -53,7 +59,8 @@ export const cues: CueLexicon = {
     reference: 'dit deze hij zij ze hiervoor',
     interrogative: `wie wat wanneer waar waarom hoe hoeveel welk* moet moeten kan kunnen is zijn
       heeft hebben wordt zullen gaan`,
-    clauseStart: 'maar en_dan en_we verder daarnaast omdat dus terwijl echter tenslotte',
+    clauseStart: `maar en_dan en_we verder daarnaast omdat dus terwijl echter tenslotte
+      niet_alleen`,
   },
   names: {
     honorifics: 'dhr mevr mevrouw meneer heer dr',
@@ -61,7 +68,8 @@ export const cues: CueLexicon = {
       femke marieke lotte saskia`,
     companySuffixes: 'bv nv',
     capitalizedTerms: `bestuur raad commissarissen directie directeur voorzitter commissie bedrijf
-      groep algemene vergadering optie fase nederland europa`,
+      groep algemene vergadering optie fase nederland europa nederlandse duitse franse belgische
+      britse engelse amerikaanse europese spaanse italiaanse chinese`,
     capitalizesNouns: false,
   },
   register: {

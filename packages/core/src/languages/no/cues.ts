@@ -24,9 +24,11 @@ export const cues: CueLexicon = {
     before: 'før til',
     action: 'skal må vil_*e tiltak oppgave* følger_opp følge_opp sender leverer neste_steg todo',
     owner: 'ansvar* eier eies leder ledes følger_opp',
+    ownerVerb: 'har_ansvar* er_ansvarlig',
     missingOwner: `noen_må noen_bør noen_skal ingen_eier ingen_ansvarlig ingen_har_ansvar* uten_eier
       uten_ansvarlig mangler_ansvarlig hvem_tar`,
     impersonalAction: 'må_*es todo',
+    obligation: 'må',
     qualifier: 'estim* anslag* anslått anslås forbehold forutsatt forutsetter betinget',
     caveat: 'urevider* ikke_revider* foreløpig* ekskl eksklusiv* eks_mva før_skatt ikke_*_revider*',
     approximation: `ca cirka omtrent rundt om_lag nesten opptil inntil minst maks mer_enn
@@ -35,16 +37,20 @@ export const cues: CueLexicon = {
     impliedNegation: `mangl* avvis* avsl* nekt* gjenstår utestår venter avvent* fortsatt uendret
       usignert ubetalt uløst umulig utsatt stopp* stans* avlys* misfornøyd* utilstrekkelig*
       enstemmig* null bare kun`,
+    exception: 'før uten',
     uncertainty: `ikke_bestemt ikke_besluttet ikke_avgjort ikke_avklart ikke_vedtatt ikke_bekreftet
       ingen_beslutning uavklart* usikker* usikre uklar* ukjent mistanke`,
     unconfirmed: 'tbc tbd ubekreftet må_bekreftes må_sjekkes dobbeltsjekk*',
     hedge: 'kanskje muligens trolig sannsynligvis jeg_tror antakelig forhåpentligvis',
     tentative: `kan kunne bør ville hvorvidt om_vi hvis dersom mulig* vurder* foresl* antar antas
-      antakelig tror synes virker håper åpen åpent spørsmål*`,
+      antakelig tror synes virker håper åpen åpent spørsmål* gjenstår`,
     projection: 'vent* forvent* plan* mål* prognose* over under',
     correction: `egentlig faktisk rettelse rettet_til korriger* jeg_mener unnskyld nei_vent
       skal_være endret_til flyttet_til utsatt_til justert_til justert_ned justert_opp`,
     replacement: 'ikke i_stedet_for istedenfor',
+    alternative: 'eller',
+    attribution: 'sier sa mener',
+    comparison: 'opp ned budsjett* i_fjor forrige',
     metric: `omsetning* inntekt* salg resultat* overskudd* margin* kontant* likviditet*
       bankinnskudd* gjeld egenkapital* ebitda årsverk ansatte ordrereserve* saldo`,
     attendance: `til_stede tilstede deltaker* deltager* fravær* referent* møteleder ordstyrer
@@ -53,7 +59,8 @@ export const cues: CueLexicon = {
     person: 'jeg vi du dere han hun',
     reference: 'dette det denne disse han hun',
     interrogative: 'hvem hva når hvor hvorfor hvordan hvilke* skal bør kan er har vil blir må',
-    clauseStart: 'men og_så og_vi og_det så_vi fordi dessuten videre mens imidlertid til_slutt',
+    clauseStart: `men og_så og_vi og_det så_vi fordi dessuten videre mens imidlertid til_slutt
+      ikke_bare`,
   },
   names: {
     honorifics: 'herr fru dr',

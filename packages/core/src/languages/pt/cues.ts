@@ -21,9 +21,11 @@ export const cues: CueLexicon = {
     action: `deve devem deverá tem_de tem_que temos_de temos_que precisa vai vamos ação ações
       tarefa* próximos_passos enviará envia`,
     owner: 'responsáve* responsabilidade a_cargo encarregad* lidera cuida',
+    ownerVerb: 'é_responsável',
     missingOwner: `alguém_deve* alguém_tem alguém_precisa sem_responsável não_há_responsável
       ninguém_é_responsável quem_cuida`,
     impersonalAction: 'é_preciso_*r é_necessário_*r',
+    obligation: 'a_fazer',
     qualifier: 'estim* sujeito_a sujeita_a sujeito_ao condicionad* desde_que',
     caveat: `não_auditad* sem_auditoria provisóri* preliminar* sem_iva antes_de_impostos
       não_*_auditad*`,
@@ -33,16 +35,20 @@ export const cues: CueLexicon = {
     impliedNegation: `falta* carec* ausên* rejeit* recus* pendente* continua* permanec* aguard*
       inalterad* impossível adia* suspen* cancel* descart* insatisf* insuficiente* unanim* zero
       apenas`,
+    exception: 'até sem',
     uncertainty: `não_decidid* não_está_decidid* não_foi_decidid* por_decidir sem_decisão
       não_confirmad* incert* indefinid* desconhecid* em_aberto suspeit*`,
     unconfirmed: 'tbc tbd a_confirmar por_confirmar a_verificar',
     hedge: 'talvez possivelmente provavelmente acho_que parece_que',
     tentative: `pode* deveria* seria* se possív* estud* avali* propo* supo* acredit* acho parece*
-      pendente* abert* questão`,
+      pendente* abert* questão falta*`,
     projection: 'prev* esper* plan* meta* objetivo* até',
     correction: `na_verdade afinal aliás correção corrigid* retific* quer_dizer desculpa ou_melhor
       adiad*_para alterad*_para revist*_para`,
     replacement: 'não em_vez_de ao_invés_de',
+    alternative: 'ou',
+    attribution: 'diz disse',
+    comparison: 'orça* passado anterior',
     metric: `receita* faturamento faturação vendas resultado lucro* margem caixa tesouraria liquidez
       dívida* ebitda saldo`,
     attendance: 'presentes ausentes participantes relator ordem_do_dia lista_de_presença',
@@ -51,7 +57,8 @@ export const cues: CueLexicon = {
     reference: 'isto isso este esse ele ela eles',
     interrogative: `quem que o_que quando onde por_que porque como quant* qual quais devemos podemos
       será vamos`,
-    clauseStart: 'mas e_depois e_também além_disso porque então porém enquanto contudo por_fim',
+    clauseStart: `mas e_depois e_também além_disso porque então porém enquanto contudo por_fim
+      não_só não_apenas`,
   },
   names: {
     honorifics: 'sr sra senhor senhora dona dr dra',

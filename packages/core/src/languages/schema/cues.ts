@@ -13,10 +13,14 @@ export interface CuePhrases {
   before: WordList;
   action: WordList;
   owner: WordList;
+  /** Follows a person's name: "is responsible". */
+  ownerVerb: WordList;
   /** Says that nobody has taken an action: "someone must", "no owner". */
   missingOwner: WordList;
   /** An obligation with no subject: "must be signed", "to do". */
   impersonalAction: WordList;
+  /** Has no subject when it starts a line: "need to". */
+  obligation: WordList;
   /** Limits a fact: "estimated", "subject to". */
   qualifier: WordList;
   /** A qualifier that no softer wording replaces: "unaudited". Implies `qualifier`. */
@@ -26,6 +30,8 @@ export interface CuePhrases {
   negation: WordList;
   /** Can paraphrase a negation: "lacks", "unsigned". */
   impliedNegation: WordList;
+  /** Turns an earlier negation into a condition: "until". */
+  exception: WordList;
   /** The point is open: "not decided", "unclear". */
   uncertainty: WordList;
   /** The author's own reminder to verify a fact: "TBC". Implies `uncertainty`. */
@@ -39,6 +45,12 @@ export interface CuePhrases {
   correction: WordList;
   /** Precedes the figure that a correction replaces: "instead of". */
   replacement: WordList;
+  /** Joins two candidate figures: "or". */
+  alternative: WordList;
+  /** Follows the person who gave a figure: "says". */
+  attribution: WordList;
+  /** Makes a figure a change or a benchmark: "up", "last". */
+  comparison: WordList;
   /** A company-level measure: "revenue", "cash". */
   metric: WordList;
   attendance: WordList;

@@ -25,9 +25,11 @@ export const cues: CueLexicon = {
     action: `ska skall måste kommer_att åtgärd* uppgift* följer_upp skickar levererar återkommer
       nästa_steg todo`,
     owner: 'ansvar* äger ägare ägs leder leds följer_upp',
+    ownerVerb: 'ansvarar är_ansvarig',
     missingOwner: `någon_måste någon_bör någon_ska någon_behöver ingen_äger ingen_ägare
       ingen_ansvar* utan_ansvarig saknar_ansvarig vem_tar`,
     impersonalAction: 'måste_*as behöver_*as todo',
+    obligation: 'måste',
     qualifier: 'estim* förbehåll förutsatt förutsätt* villkora*',
     caveat: `oreviderad* oreviderat ej_revider* inte_revider* preliminär* uppskatta* exkl exklusive
       före_skatt inte_*_revider*`,
@@ -37,16 +39,20 @@ export const cues: CueLexicon = {
     impliedNegation: `sakna* avvis* avsl* vägra* återstår kvarstår väntar avvakt* fortfarande
       oförändra* osignera* obetal* olöst omöjlig* uppskjut* stopp* inställ* missnöj* otillräcklig*
       enhällig* utebli* noll bara endast`,
+    exception: 'förrän utan',
     uncertainty: `inte_bestämt inte_beslutat ej_beslutat inte_avgjort inte_bekräfta* ej_bekräfta*
       inget_beslut oklar* osäker* osäkra okänd okänt misstänk*`,
     unconfirmed: 'tbc tbd obekräfta* ska_bekräftas måste_bekräftas dubbelkoll*',
     hedge: 'kanske möjligen troligen eventuellt ev jag_tror förmodligen antagligen',
     tentative: `kan kunde bör skulle huruvida om_vi ifall möjlig* överväg* föresl* antar antas
-      sannolik* tror verkar hoppas öppen öppet fråga* över`,
+      sannolik* tror verkar hoppas öppen öppet fråga* över återstår`,
     projection: 'vänta* förvänta* plan* mål* prognos* beräkna* under',
     correction: `egentligen faktiskt rättelse rättat_till korriger* jag_menar förlåt nej_vänta
       ska_vara ändrat_till ändrad_till flyttad_till flyttat_till justerat_till`,
     replacement: 'inte ej i_stället_för istället_för',
+    alternative: 'eller',
+    attribution: 'säger sa menar',
+    comparison: 'upp ner budget* i_fjol förra',
     metric: `omsättning* intäkt* försäljning* resultat* vinst* marginal* kassa* likviditet* skuld*
       ebitda anställda orderstock* saldo`,
     attendance: `närvarande frånvarande deltagare justerare mötet_öppna* mötet_avsluta* dagordning
@@ -56,7 +62,7 @@ export const cues: CueLexicon = {
     reference: 'detta det denna dessa han hon',
     interrogative: 'vem vad när var varför hur vilk* ska bör kan är har vill blir måste',
     clauseStart: `men och_sen och_sedan och_vi och_det så_vi eftersom dessutom medan däremot
-      slutligen`,
+      slutligen inte_bara`,
   },
   names: {
     honorifics: 'herr fru dr',
