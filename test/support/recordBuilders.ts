@@ -94,13 +94,34 @@ export function buildReview(versionId: string): Review {
     ask: 8,
     evidence: 7,
     risks: 6,
-    suggestions: [],
+    checks: [{ category: 'ask', label: 'Names a date', sentence: null, isPassed: false }],
+    suggestions: [
+      {
+        id: 'askDate',
+        text: 'Put a date on the ask',
+        sectionIndex: 0,
+        target: 'Revenue was 4.2M in March.',
+        replacement: 'Revenue was 4.2M in March. Deadline: […].',
+        question: 'By when do you need the decision?',
+        applied: false,
+      },
+    ],
   };
 }
 
 export function buildQuestionSet(versionId: string): ToughQuestionSet {
-  const item = { question: 'What was revenue?', answer: 'Revenue was 4.2M.' };
-  return { id: randomUUID(), versionId, items: Array(TOUGH_QUESTION_COUNT).fill(item) };
+  const item = {
+    question: 'What was revenue?',
+    answer: 'Revenue was 4.2M.',
+    isAnswered: true,
+    flags: [],
+  };
+  return {
+    id: randomUUID(),
+    versionId,
+    items: Array(TOUGH_QUESTION_COUNT).fill(item),
+    askedKeys: ['evidence:0'],
+  };
 }
 
 export function buildLibrary(records: Partial<Library> = {}): Library {
