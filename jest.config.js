@@ -16,7 +16,12 @@ module.exports = {
       displayName: 'native',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/**/*.test.tsx'],
-      moduleNameMapper,
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        // Metro's entry point. In the CommonJS build, Babel cannot recognise the worklets.
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
