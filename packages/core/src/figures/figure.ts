@@ -44,6 +44,8 @@ export interface ParsedFigure extends Figure {
   shortForms?: FigureForm[];
   /** Figures that a memo may have combined into this one, such as the ends of "from 3 to 5". */
   parts?: ParsedFigure[];
+  /** The key of "from 5 to 3" for "from 3 to 5". */
+  reversedKey?: string;
   /** Set when the text is probably not a figure, as with "one", "may" or "1." */
   doubt?: 'lookalike' | 'article' | 'listNumber';
   /** The stem of the unit or next word. It connects "one engineer" with "1 engineer". */

@@ -1,12 +1,12 @@
 import { findSpanAt, type Range } from '../notes/spans';
 import type { Language } from '../records';
 import { splitSentences, type TextSpan } from '../text';
-import type { Figure, ParsedFigure } from './figure';
+import type { Figure } from './figure';
 import { statesValue, type FigureIndex } from './figureIndex';
-import { scanFigures } from './grammar/scanFigures';
 import { matchFigure } from './matchFigure';
 import { isMisplaced } from './misplacement';
-import { isSameSpelling, restoreSpelling } from './restoreSpelling';
+import { readMemoFigures } from './readMemoFigures';
+import { restoreSpelling } from './restoreSpelling';
 
 export const FIGURE_REASONS = {
   notFound: 'Not found in notes',
@@ -21,25 +21,6 @@ export interface FigureResult {
 }
 
 /**
- * Reads `text` in the memo's language. A figure copied from notes in another language keeps the
- * reading that it has there, because "1.234" and "kr" change their value with the language.
- */
-function readMemoFigures(text: string, index: FigureIndex, language: Language): ParsedFigure[] {
-  const { figures } = scanFigures(text, [language, ...index.languages]);
-  if (index.languages[0] === language) return figures;
-  const copiedFigures = scanFigures(text, index.languages).figures.filter((figure) =>
-    index.sourcesByKey
-      .get(figure.key)
-      ?.some((source) => isSameSpelling(source.text ?? '', figure.text)),
-  );
-  const readings = figures.map((figure) => {
-    const copied = findSpanAt(copiedFigures, figure.start);
-    return copied && !copied.doubt && copied.end >= figure.end ? copied : figure;
-  });
-  return [...new Set(readings)];
-}
-
-/**
  * Checks each figure of `text` against the notes, and restores the author's spelling of those
  * that are outside `lockedSpans`.
  */
@@ -51,7 +32,7 @@ export function guardFigures(
 ): { text: string; results: FigureResult[] } {
   const sentences = splitSentences(text);
   const findSentence = (figure: Figure) => findSpanAt(sentences, figure.start) ?? figure;
-  const matches = readMemoFigures(text, index, language)
+  const matches = readMemoFigures(text, sentences, index, language)
     .flatMap((figure) => matchFigure(figure, findSentence(figure).text, index))
     .filter(({ figure, sources }) => figure.kind !== 'identifier' || sources.length === 0);
   const memoFigures = matches.map(({ figure }) => figure).filter(statesValue);
@@ -62,7 +43,8 @@ export function guardFigures(
     const { figure } = match;
     const sentence = findSentence(figure);
     const isLocked = lockedSpans.some(({ start, end }) => start < figure.end && figure.start < end);
-    const replacement = isLocked ? figure : restoreSpelling(match, sentence, language);
+    const replacement =
+      isLocked || match.isReversed ? figure : restoreSpelling(match, sentence, language);
     guardedText += text.slice(copiedLength, replacement.start) + replacement.text;
     copiedLength = replacement.end;
 
@@ -73,7 +55,10 @@ export function guardFigures(
     return {
       span,
       sources,
-      verdict: isMisplaced(match, memoFigures, sentence, index) ? 'misplaced' : 'found',
+      verdict:
+        match.isReversed || isMisplaced(match, memoFigures, sentence, index)
+          ? 'misplaced'
+          : 'found',
     };
   });
   return { text: guardedText + text.slice(copiedLength), results };

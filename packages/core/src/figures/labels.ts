@@ -6,22 +6,29 @@ import type { Language } from '../records';
 import type { TextSpan } from '../text';
 import { parseWordList } from '../text/wordLists';
 import type { ParsedFigure } from './figure';
+import { isYear } from './grammar/number';
 
 /** The keywords that say what a figure measures. */
 export interface Label {
-  /** The words before the figure or, if there are none, those after it. */
+  /** The words before the figure and the noun that it counts, or what follows an opening figure. */
   subject: string[];
+  /** The words of `subject` that stand next to the figure. */
+  nearest: string[];
   /** The words on both sides of the figure. */
   context: string[];
+  /** Whether the figure is a difference or an earlier value, as in "grew by 3". */
+  isChange: boolean;
 }
 
 const MAX_CONTEXT_LENGTH = 80;
 const MAX_SUBJECT_LENGTH = 4;
+const LETTER = /\p{L}/u;
 const BENCHMARK_KEYWORD = '#benchmark';
 
 /** Figures of one dimension can be mistaken for each other. */
-export function getDimension({ kind, unit = '' }: ParsedFigure): string {
-  return `${kind} ${unit}`;
+export function getDimension({ kind, text, unit = '' }: ParsedFigure): string {
+  if (isYear(text)) return 'year';
+  return kind === 'period' ? kind : `${kind} ${unit}`;
 }
 
 function buildLabelRules(languages: readonly Language[]) {
@@ -34,6 +41,7 @@ function buildLabelRules(languages: readonly Language[]) {
     .replaceAll('.', '\\.?');
   return {
     clauseBreak: new RegExp(`[,;] |\\s(?:${breakWords})\\s`, 'i'),
+    changeLeader: new RegExp(`\\s(?:${listWords('changeLeader').join('|')})\\s$`, 'i'),
     benchmarks: listStems('benchmark'),
     reportingWords: listStems('reportingWord'),
   };
@@ -41,9 +49,9 @@ function buildLabelRules(languages: readonly Language[]) {
 
 /** Returns a function that labels one of the sorted `figures` of a sentence. */
 export function createLabeler(languages: readonly Language[]) {
-  const { clauseBreak, benchmarks, reportingWords } = buildLabelRules(languages);
+  const { clauseBreak, changeLeader, benchmarks, reportingWords } = buildLabelRules(languages);
   const listKeywords = (text: string) =>
-    getKeywords(text, languages)
+    [...(text.match(/\d+/g) ?? []).filter(isYear), ...getKeywords(text, languages)]
       .filter((keyword) => !reportingWords.has(keyword))
       .map((keyword) => (benchmarks.has(keyword) ? BENCHMARK_KEYWORD : keyword));
 
@@ -65,6 +73,15 @@ export function createLabeler(languages: readonly Language[]) {
     const after = describesNext
       ? []
       : listKeywords(clausesAfter[0] ?? '').slice(0, MAX_SUBJECT_LENGTH);
-    return { subject: before.length > 0 ? before : after, context: [...before, ...after] };
+    const ownClause = clausesBefore.at(-1) ?? '';
+    const opensClause = !LETTER.test(ownClause);
+    const countedNoun =
+      figure.kind === 'quantity' && figure.numeral?.text === figure.text ? after.slice(0, 1) : [];
+    return {
+      subject: opensClause ? after : [...before, ...countedNoun],
+      nearest: opensClause ? after.slice(0, 1) : [...before.slice(-1), ...countedNoun],
+      context: [...before, ...after],
+      isChange: changeLeader.test(ownClause),
+    };
   };
 }

@@ -11,6 +11,8 @@ import { getVocabulary } from './grammar/vocabulary';
 export interface FigureMatch {
   figure: ParsedFigure;
   sources: Source[];
+  /** The memo states a change in the opposite direction to the notes. */
+  isReversed?: boolean;
 }
 
 /** Keeps the guard linear when the notes repeat one value throughout. */
@@ -69,12 +71,22 @@ function findSources(figure: ParsedFigure, sentence: string, index: FigureIndex)
 
 /** A lookalike is a wrong figure when the notes count the same noun: "one engineer" for "3 engineers". */
 function contradictsNotes(figure: ParsedFigure, index: FigureIndex): boolean {
-  const { noun = '', kind, text, unit } = figure;
+  const { noun = '', kind, text, unit, numeral } = figure;
+  // Unlike "un mois", "a month" is rarely a count.
+  if (numeral?.text.length === 1) return false;
   const isCountable =
     Boolean(unit) ||
     (figure.doubt === 'lookalike' && getKeywords(noun, index.languages).length > 0);
   const hasRival = index.figuresByNoun.get(noun)?.some((other) => other.kind === kind) ?? false;
   return isCountable && hasRival && kind !== 'date' && text === text.toLowerCase();
+}
+
+function isListNumber({ doubt, text }: ParsedFigure, sentence: string): boolean {
+  const digit = /^\(?(\d)\)?$/.exec(text)?.[1];
+  return (
+    doubt === 'listNumber' ||
+    (digit !== undefined && ['1', '2', digit].every((item) => sentence.includes(`(${item}) `)))
+  );
 }
 
 /** Returns no match for what is no figure, and several for a figure that combines others. */
@@ -83,7 +95,12 @@ export function matchFigure(
   sentence: string,
   index: FigureIndex,
 ): FigureMatch[] {
-  if (figure.doubt === 'listNumber' || (figure.doubt === 'article' && !figure.unit)) return [];
+  if (isListNumber(figure, sentence) || (figure.doubt === 'article' && !figure.unit)) return [];
+  const reversedSources = figure.reversedKey && index.sourcesByKey.get(figure.reversedKey);
+  if (reversedSources && !index.sourcesByKey.has(figure.key)) {
+    return [{ figure, sources: reversedSources, isReversed: true }];
+  }
+
   const partMatches = figure.parts?.flatMap((part) => matchFigure(part, sentence, index)) ?? [];
   const foundPartCount = partMatches.filter(({ sources }) => sources.length > 0).length;
   if (foundPartCount > 0 && foundPartCount === partMatches.length) return partMatches;

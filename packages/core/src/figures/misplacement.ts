@@ -2,7 +2,7 @@ import { groupBy } from '../notes/groupBy';
 import { findSpanAt } from '../notes/spans';
 import { foldText, splitSentences, type TextSpan } from '../text';
 import type { ParsedFigure } from './figure';
-import type { FigureIndex } from './figureIndex';
+import { memoizeByIndex, type FigureIndex } from './figureIndex';
 import { createLabeler, getDimension, type Label } from './labels';
 import type { FigureMatch } from './matchFigure';
 
@@ -29,9 +29,10 @@ function subtractWords(words: string[], excluded: string[]): string[] {
 function describesRival(memo: Label, own: Label, rival: Label): boolean {
   const isUsed = (word: string) => includesWord(memo.context, word);
   const rivalWords = subtractWords(rival.subject, own.context);
-  const usedCount = rivalWords.filter(isUsed).length;
+  const usedCount = rivalWords.filter((word) => includesWord(memo.subject, word)).length;
   return (
     usedCount > 0 &&
+    memo.nearest.some((word) => includesWord(rival.context, word)) &&
     usedCount * 2 >= rivalWords.length &&
     subtractWords(own.subject, rival.context).length > 0 &&
     !subtractWords(own.context, rival.context).some(isUsed) &&
@@ -55,10 +56,11 @@ function labelNotes({ text, languages, figures }: FigureIndex) {
   const labelsBySubject = groupBy(labels, ([figure, { subject }]) =>
     listSubjectKeys(figure, subject),
   );
-  return { labelFigure, labels, labelsBySubject, foldedText: foldText(text) };
+  return { labelFigure, labels, labelsBySubject };
 }
 
-const labeledNotesByIndex = new WeakMap<FigureIndex, ReturnType<typeof labelNotes>>();
+const getLabeledNotes = memoizeByIndex(labelNotes);
+const getFoldedNotes = memoizeByIndex(({ text }) => foldText(text));
 
 /** Whether `sentence` says of a true figure what the notes say of another figure. */
 export function isMisplaced(
@@ -67,19 +69,22 @@ export function isMisplaced(
   sentence: TextSpan,
   index: FigureIndex,
 ): boolean {
-  const notes = labeledNotesByIndex.get(index) ?? labelNotes(index);
-  labeledNotesByIndex.set(index, notes);
-  if (sources.some((source) => !figure.unit && figure.noun && source.figure.noun === figure.noun))
-    return false;
-
+  const notes = getLabeledNotes(index);
   const memoLabel = notes.labelFigure(figure, memoFigures, sentence);
+  // A limit or a change shares its subject with the level, as in "leverage must stay below 3.5x".
+  if (memoLabel.isChange || (figure.bound && figure.bound.direction !== 'about')) return false;
+
+  const countsSameNoun = (other: ParsedFigure) =>
+    !figure.unit && Boolean(figure.noun) && other.noun === figure.noun;
+  const keepsNoun = sources.some((source) => countsSameNoun(source.figure));
   const rivals = [...listSubjectKeys(figure, memoLabel.context)]
     .map((key) => notes.labelsBySubject.get(key) ?? [])
     .filter((group) => group.length <= MAX_RIVAL_COUNT)
-    .flat();
+    .flat()
+    .filter(([rival]) => !keepsNoun || countsSameNoun(rival));
   const ownLabels = sources.map((source) => notes.labels.get(source.figure));
   const hasRival = rivals.some(([, rivalLabel]) =>
     ownLabels.every((ownLabel) => ownLabel && describesRival(memoLabel, ownLabel, rivalLabel)),
   );
-  return hasRival && !notes.foldedText.includes(foldText(sentence.text).replace(/\.$/, ''));
+  return hasRival && !getFoldedNotes(index).includes(foldText(sentence.text).replace(/\.$/, ''));
 }

@@ -1,18 +1,32 @@
 import type { Language } from '../records';
 import { foldText, type TextSpan } from '../text';
-import type { ParsedFigure } from './figure';
+import type { FigureKind, ParsedFigure } from './figure';
 import type { Source } from './figureIndex';
 import { isNativeSpelling } from './grammar/vocabulary';
 import type { FigureMatch } from './matchFigure';
 
+const MAX_INFLECTION_LENGTH = 2;
+/** These kinds include words that an equal plain number lacks: "SOC2" and the "2" of "SOC 2". */
+const WIDER_KINDS = new Set<FigureKind>(['identifier', 'percent', 'ordinal']);
 const DIGIT = /\d/;
 const HYPHENATED_UNIT = /-\p{L}+$/u;
-const PERIOD_CODE = /^(?:\p{L}\d|\d\p{Lu})/u;
+/** Matches "Q3", "14 March" and "March 14", but not "third quarter" or "14th March". */
+const TAKES_NO_ARTICLE = /^(?:\p{L}+ ?\d|\d+(?![\d\p{Ll}]))/u;
 
 /** Letter case, the kind of space and an abbreviation's final dot make no difference. */
 export function isSameSpelling(left: string, right: string): boolean {
   const normalize = (text: string) => foldText(text).replace(/\.$/, '');
   return left === right || normalize(left) === normalize(right);
+}
+
+/** "9 Monate", "9 Monaten" and "9 weitere Monate" differ only as grammar requires. */
+function haveSameUnitWord(...texts: [string, string]): boolean {
+  const [shorter = '', longer = ''] = texts.map((text) => foldText(text).split(' ').at(-1)).sort();
+  return (
+    shorter.length > 1 &&
+    longer.startsWith(shorter) &&
+    longer.length - shorter.length <= MAX_INFLECTION_LENGTH
+  );
 }
 
 function replaceNumeral({ text, start, numeral }: ParsedFigure, replacement: string): string {
@@ -23,8 +37,9 @@ function replaceNumeral({ text, start, numeral }: ParsedFigure, replacement: str
 /** Returns the author's spelling, or as much of it as leaves the memo's grammar intact. */
 function adaptSpelling(figure: ParsedFigure, source: Source, language: Language): string {
   const { kind, numeral } = source.figure;
-  if (source.text === null || kind === 'identifier' || figure.kind === 'identifier')
-    return figure.text;
+  const coversOtherWords =
+    kind !== figure.kind && [kind, figure.kind].some((item) => WIDER_KINDS.has(item));
+  if (source.text === null || coversOtherWords) return figure.text;
   if (!numeral || !figure.numeral) {
     const isForeignPhrase =
       (kind === 'duration' || kind === 'period' || !DIGIT.test(source.text)) &&
@@ -42,7 +57,8 @@ function adaptSpelling(figure: ParsedFigure, source: Source, language: Language)
   }
   const keepsUnit =
     kind === 'duration' &&
-    (HYPHENATED_UNIT.test(figure.text) !== HYPHENATED_UNIT.test(source.text) ||
+    (haveSameUnitWord(figure.text, source.text) ||
+      HYPHENATED_UNIT.test(figure.text) !== HYPHENATED_UNIT.test(source.text) ||
       !isNativeSpelling(source.text, language));
   return keepsUnit ? replaceNumeral(figure, numeral.text) : source.text;
 }
@@ -81,7 +97,10 @@ export function restoreSpelling(
   const precedesDot = sentence.text.charAt(end - sentence.start) === '.';
   return {
     text: precedesDot ? spelling.replace(/\.$/, '') : spelling,
-    start: PERIOD_CODE.test(spelling) ? (articleStart ?? start) : start,
+    start:
+      spelling !== match.figure.text && TAKES_NO_ARTICLE.test(spelling)
+        ? (articleStart ?? start)
+        : start,
     end,
   };
 }

@@ -23,4 +23,4 @@ export const SHARED_FIGURES: { tables: Partial<FigureTables>; lists: Partial<Fig
 /** Symbols for a change from one value to another. */
 export const ARROWS = '-> --> => →';
 
-export const TIME_ZONES = 'utc gmt cet cest bst pst pdt edt cst cdt mez mesz brt';
+export const TIME_ZONES = 'z utc gmt cet cest bst pst pdt edt cst cdt mez mesz brt';

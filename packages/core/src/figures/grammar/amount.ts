@@ -60,6 +60,8 @@ function skipWholeMark(stream: TokenStream, index: number): number {
 
 /** "One million" and "one week" are figures. "One day", "un an" and "two-factor" may not be. */
 function getDoubt(stream: TokenStream, number: Match, measure: Measure): Match['doubt'] {
+  // "A B grade" and "a % of sales" count nothing.
+  if (stream.getToken(number.next).text.length === 1) return number.doubt;
   if (measure.exponent > 0 || measure.kind === 'percent') return undefined;
   if (number.doubt === 'article') return 'article';
   if (measure.unit) return measure.unit === 'day' ? number.doubt : undefined;
@@ -128,9 +130,10 @@ export function readAmount(stream: TokenStream, first: number): Amount | null {
 
 /** Reads "EBITDA (0.8M)" as negative. After other words, parentheses only enclose an aside. */
 export function readAccountingAmount(stream: TokenStream, first: number): ParsedFigure | null {
-  if (stream.getToken(first).text !== '(' || !stream.matchTerm(first - 1, 'accountingLeader'))
-    return null;
-  const amount = readAmount(stream, first + 1);
+  if (stream.getToken(first).text !== '(') return null;
+  const leader =
+    stream.matchTerm(first - 1, 'accountingLeader') ?? stream.matchTerm(first - 1, 'reportingWord');
+  const amount = leader && readAmount(stream, first + 1);
   if (!amount || !stream.isAttached(amount.next, ')')) return null;
   if (
     amount.quantity.isNegative ||

@@ -18,7 +18,7 @@ const DETACHABLE_LETTERS = new Set('kmbhtju');
 
 function matchSuffix(stream: TokenStream, index: number, role: 'scale' | 'unit'): Match | null {
   const match = stream.matchTerm(index, role);
-  if (!match || stream.continuesWord(match.next)) return null;
+  if (!match || stream.continuesWord(match.next) || stream.matchTerm(index, 'idiom')) return null;
   const { type, text, gap } = stream.getToken(index);
   if (type !== 'word' || text.length > 1 || match.next > index + 1 || gap === 'none') return match;
   const beginsOtherWord =

@@ -13,11 +13,16 @@ export interface CalendarDate {
   doubt?: Match['doubt'];
 }
 
-/** Reads "2027" or "'27". */
-export function readYear(stream: TokenStream, index: number): Match | null {
+/** Reads "2027" or "'27", and "27" if `allowsTwoDigits` is set. */
+export function readYear(
+  stream: TokenStream,
+  index: number,
+  allowsTwoDigits = false,
+): Match | null {
   const isElided = stream.getToken(index).text === "'" && stream.isAttached(index + 1);
   const next = isElided ? index + 2 : index + 1;
-  const value = (isElided ? '20' : '') + stream.getToken(next - 1).text;
+  const digits = stream.getToken(next - 1).text;
+  const value = (isElided || allowsTwoDigits) && digits.length === 2 ? `20${digits}` : digits;
   return isYear(value) && endsBareNumber(stream, next) ? { value, next } : null;
 }
 
@@ -46,7 +51,9 @@ function buildDate(stream: TokenStream, month: Match, days: Match[], next: numbe
   const monthAndDay = `${month.value}-${days.map((day) => day.value).join('..')}`;
   const separator = next > month.next ? ',' : '-';
   const yearIndex = stream.isAttached(next, separator) ? next + 1 : stream.skipTerm(next, 'linker');
-  const year = readYear(stream, yearIndex);
+  const isHyphenated =
+    separator === '-' && yearIndex > next && stream.getToken(next - 1).gap === 'hyphen';
+  const year = readYear(stream, yearIndex, isHyphenated);
   if (!year) return { monthAndDay, next };
   return {
     monthAndDay,
@@ -77,23 +84,27 @@ function readMonthFirstDate(stream: TokenStream, first: number): CalendarDate | 
   const month = stream.matchTerm(first, 'month');
   if (!month) return null;
   const { allowsMonthFirst } = stream.vocabulary.lexicon;
-  const dayIndex = stream.skipTerm(month.next, 'dateArticle');
-  const isDigits = dayIndex === month.next && stream.getToken(dayIndex).type === 'number';
+  const article = stream.matchTerm(month.next, 'ordinalArticle');
+  const dayIndex = article && readOrdinal(stream, article.next) ? article.next : month.next;
+  const expectsDay =
+    allowsMonthFirst &&
+    stream.getToken(dayIndex).type === 'number' &&
+    !stream.matchTerm(first - 1, 'wholeMonthLeader');
   const days = readDays(stream, dayIndex).filter(({ next }, position) => {
     const isLastWord = stream.getToken(next).type !== 'word';
-    const isDay =
-      isLastWord ||
-      (isDigits && allowsMonthFirst && (position === 0 || stream.isAttached(next - 1)));
+    const isDay = isLastWord || (expectsDay && (position === 0 || stream.isAttached(next - 1)));
     const beginsTime = stream.isAttached(next, ':') && stream.isAttached(next + 1);
     return (
       isDay && !beginsTime && endsBareNumber(stream, next) && stream.getToken(next).text !== '000'
     );
   });
   const date = buildDate(stream, month, days, days.at(-1)?.next ?? month.next);
+  // French "sept" and Portuguese "dez" are numbers unless a year follows.
+  if (!date.year && stream.matchTerm(first, 'cardinal')?.isNative) return null;
   if (date.next > month.next) return date;
 
   const isProperNoun =
-    allowsMonthFirst && stream.isCapitalized(first) && month.doubt === 'lookalike';
+    allowsMonthFirst && stream.isCapitalized(first) && !month.isAbbreviation && month.isNative;
   const followsLeader =
     stream.matchTerm(first - 1, 'monthLeader') &&
     (allowsMonthFirst || !stream.isCapitalized(first));

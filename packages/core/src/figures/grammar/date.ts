@@ -27,6 +27,7 @@ function listShortForms(
   date: CalendarDate,
   first: number,
   dateIndex: number,
+  ownWeekday: Match | null,
 ): FigureForm[] {
   const { monthAndDay, year, next } = date;
   const end = stream.getToken(next - 1).end;
@@ -38,7 +39,7 @@ function listShortForms(
       { key: formatDateKey(monthAndDay, '', weekday), text: sliceText(date.endWithoutYear ?? end) },
     ];
   };
-  const ownWeekday = dateIndex > first ? stream.matchTerm(first, 'weekday') : null;
+
   const weekday = ownWeekday ?? findAdjacentWeekday(stream, first, next);
   return [
     ...listForms(dateIndex),
@@ -59,21 +60,23 @@ function listSingleDays(date: CalendarDate, text: string): FigureForm[] {
 
 /** Reads a date, a month or a weekday, or a weekday with its date. */
 export function readDate(stream: TokenStream, first: number): ParsedFigure | null {
-  const weekday = stream.matchTerm(first, 'weekday');
+  const name = stream.matchTerm(first, 'weekday');
+  const weekday =
+    name ?? (stream.matchTerm(first, 'month') ? null : stream.matchTerm(first, 'weekdayPrefix'));
   const dateIndex = weekday
     ? stream.skipTerm(stream.skipSymbol(weekday.next, ','), 'dateArticle')
     : first;
   const date = readCalendarDate(stream, dateIndex);
   if (weekday && (!date || date.monthAndDay.endsWith('-'))) {
     const key = formatDateKey('', '', weekday.value);
-    return { ...stream.createFigure('date', key, first, weekday.next), doubt: weekday.doubt };
+    return name && { ...stream.createFigure('date', key, first, name.next), doubt: name.doubt };
   }
   if (!date) return null;
 
   const key = formatDateKey(date.monthAndDay, date.year, weekday?.value);
   const figure = stream.createFigure('date', key, first, date.next);
   figure.shortForms = [
-    ...listShortForms(stream, date, first, dateIndex),
+    ...listShortForms(stream, date, first, dateIndex, weekday),
     ...listSingleDays(date, figure.text),
   ];
   if (/^\d+\/\d+$/.test(figure.text)) figure.otherKeys = [figure.text];

@@ -36,6 +36,8 @@ function readNumberWord(stream: TokenStream, index: number, isFirst: boolean): N
   const { type, text } = stream.getToken(index);
   if (type !== 'word') return null;
   const cardinal = stream.matchTerm(index, 'cardinal');
+  // The "a" of "twenty a day" adds nothing to the number.
+  if (cardinal && !isFirst && cardinal.doubt && text.length === 1) return null;
   if (cardinal) return { ...cardinal, values: [Number(cardinal.value)] };
   const values = splitCompound(stream, text);
   if (values) return { values, next: index + 1 };

@@ -23,7 +23,8 @@ function readConnector(
       ? null
       : { type: 'dash', next: index + 1 };
   }
-  const word = stream.matchTerm(index, isBetween ? 'conjunction' : 'rangeTo');
+  const word =
+    stream.matchTerm(index, 'rangeTo') ?? (isBetween && stream.matchTerm(index, 'conjunction'));
   if (!word) return null;
   if (isBetween) return { type: 'between', next: word.next };
   return { type: stream.matchTerm(lowIndex - 1, 'rangeFrom') ? 'change' : 'to', next: word.next };
@@ -58,12 +59,17 @@ export function readRange(
 ): ParsedFigure | null {
   const connector = readConnector(stream, low.next, lowIndex, lowIndex > first);
   const high = connector && readAmount(stream, connector.next);
-  if (!high || stream.continuesWord(high.next) || high.doubt === 'article') return null;
+  if (!high || stream.continuesWord(high.next) || [low.doubt, high.doubt].includes('article'))
+    return null;
   if (low.unit && high.unit && low.unit !== high.unit) return null;
   if (stream.matchTerm(high.next, 'month') || isYear(low.text) !== isYear(high.text)) return null;
 
   const isLowOpen = low.numeral.end === low.end;
-  if (!isLowOpen && high.numeral.text === high.text) return null;
+  if (
+    !isLowOpen &&
+    (high.numeral.text === high.text || (high.kind !== 'money' && high.kind !== low.kind))
+  )
+    return null;
   const isSimilar = haveSimilarSize(Number(low.quantity.decimal), Number(high.quantity.decimal));
   const isLoose = connector.type === 'dash' || connector.type === 'to';
   if (isLoose && isLowOpen && !isSimilar) return null;
@@ -83,6 +89,7 @@ export function readRange(
     high.next,
   );
   range.unit = highEnd.unit;
+  if (connector.type === 'change') range.reversedKey = `${highEnd.key}..${lowEnd.key}`;
   if (!isInterval || !isSymbol) range.parts = [lowEnd, highEnd];
   if (!isInterval) {
     range.shortForms = [

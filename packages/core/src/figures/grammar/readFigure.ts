@@ -57,6 +57,7 @@ function listOtherReadings(stream: TokenStream, first: number, amount: Amount): 
   const [previous, following] = [stream.getToken(first - 1), stream.getToken(next)];
   if (previous.type === 'word') keys.push(formatIdentifierKey(previous.text + text));
   if (following.type === 'word') keys.push(formatIdentifierKey(text + following.text));
+  if (stream.matchTerm(next, 'pointWord')) keys.push(`${amount.key} pp`);
   if (readOrdinal(stream, first)) keys.push(`ordinal ${text}`);
   const dotted = stream.vocabulary.lexicon.decimalMark === ',' && /^(\d\d?)\.(\d\d)$/.exec(text);
   if (dotted) {

@@ -34,7 +34,7 @@ interface ScanResult {
 function canBeginFigure(stream: TokenStream, index: number): boolean {
   const { type, text } = stream.getToken(index);
   if (type === 'number' || type === 'url' || text === '(') return true;
-  const terms = stream.vocabulary.terms.get(text);
+  const terms = stream.termsByToken[index];
   if (terms?.some(({ role }) => OPENING_ROLES.has(role)) || stream.continuesWord(index + 1))
     return true;
   return stream.vocabulary.compoundPatterns.length > 0 && readNumberWords(stream, index) !== null;
@@ -58,12 +58,17 @@ function readBound(stream: TokenStream, index: number): (Bound & { next: number 
 }
 
 /** "-12 open" is a bullet, not a negative number, when the next or previous line begins alike. */
-function hasBulletHyphen({ text }: TokenStream, { start }: ParsedFigure): boolean {
-  const previousLineStart = text.lastIndexOf('\n', start - 2) + 1;
-  const nextLineStart = text.indexOf('\n', start) + 1;
-  return [previousLineStart, nextLineStart].some(
-    (lineStart) => lineStart !== start && /^-\S/.test(text.slice(lineStart, lineStart + 2)),
-  );
+function isBullet({ tokens }: TokenStream, index: number): boolean {
+  const isLineHyphen = (tokenIndex: number) =>
+    tokens[tokenIndex]?.text === '-' &&
+    tokens[tokenIndex].gap === 'lineBreak' &&
+    tokens[tokenIndex + 1]?.gap === 'none';
+  const findLineStart = (step: number) => {
+    let lineStart = index + step;
+    while (tokens[lineStart] && tokens[lineStart]?.gap !== 'lineBreak') lineStart += step;
+    return lineStart;
+  };
+  return isLineHyphen(index) && [-1, 1].map(findLineStart).some(isLineHyphen);
 }
 
 function addContext(stream: TokenStream, first: number, figure: ParsedFigure): void {
@@ -73,17 +78,14 @@ function addContext(stream: TokenStream, first: number, figure: ParsedFigure): v
   figure.noun = figure.unit || (noun.type === 'word' ? noun.text.slice(0, NOUN_STEM_LENGTH) : '');
   figure.rate = readRate(stream, figure.next);
   if (
-    figure.kind === 'period' &&
-    readOrdinal(stream, first) &&
-    stream.matchTerm(first - 1, 'periodArticle')
+    figure.kind !== 'ordinal' &&
+    stream.matchTerm(first - 1, 'ordinalArticle') &&
+    readOrdinal(stream, first)
   ) {
     figure.articleStart = stream.getToken(first - 1).start;
   }
-  const { text, gap } = stream.getToken(first);
-  if (text === '-' && gap === 'lineBreak' && hasBulletHyphen(stream, figure)) {
-    const unsigned = readFigure(stream, first + 1);
-    if (unsigned) figure.shortForms = [unsigned];
-  }
+  const unsigned = isBullet(stream, first) && readFigure(stream, first + 1);
+  if (unsigned) figure.shortForms = [unsigned];
 }
 
 /** Finds all figures in one pass, doubtful ones and identifiers included. */

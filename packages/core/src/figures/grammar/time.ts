@@ -26,7 +26,7 @@ function readClock(stream: TokenStream, index: number): Clock | null {
     return { hour: Number(digits[1]), minutes: digits[3], next, isExplicit: digits[2] === ':' };
 
   const hour = readSmallInteger(stream, index, 0, 24) ?? readNumberWords(stream, index);
-  if (!hour || !/^(?:1?\d|2[0-4])$/.test(hour.value)) return null;
+  if (!hour || hour.doubt === 'article' || !/^(?:1?\d|2[0-4])$/.test(hour.value)) return null;
   const minutes = stream.getToken(hour.next + 1).text;
   const hasMinutes =
     ['h', 'u'].includes(stream.getToken(hour.next).text) &&

@@ -5,10 +5,9 @@ import { tokenize, type Token } from './tokenize';
 import type { Role, Term, Vocabulary } from './vocabulary';
 
 /** A value read from the stream, and the index of the first token after it. */
-export interface Match {
+export interface Match extends Partial<Pick<Term, 'doubt' | 'isAbbreviation' | 'isNative'>> {
   value: string;
   next: number;
-  doubt?: Term['doubt'];
 }
 
 const NO_TOKEN: Token = { type: 'none', text: '', start: 0, end: 0, gap: 'lineBreak', line: -1 };
@@ -16,6 +15,8 @@ const NO_TOKEN: Token = { type: 'none', text: '', start: 0, end: 0, gap: 'lineBr
 /** Random access to the tokens of one text. Each reader of the grammar takes a token index. */
 export class TokenStream {
   readonly tokens: Token[];
+  /** For each token, the terms that begin with it. */
+  readonly termsByToken: (Term[] | undefined)[];
   /** Tokens after this line are hidden, so that a reader cannot cross a line break unnoticed. */
   lastVisibleLine = 0;
 
@@ -24,6 +25,7 @@ export class TokenStream {
     readonly vocabulary: Vocabulary,
   ) {
     this.tokens = tokenize(text);
+    this.termsByToken = this.tokens.map((token) => vocabulary.terms.get(token.text));
   }
 
   getToken(index: number): Token {
@@ -68,8 +70,7 @@ export class TokenStream {
 
   /** Matches the longest term with `role`, and its dot unless that dot ends the sentence. */
   matchTerm(index: number, role: Role): Match | null {
-    const candidates = this.vocabulary.terms.get(this.getToken(index).text);
-    const term = candidates?.find((entry) => entry.role === role && this.hasTokens(index, entry));
+    const term = this.findTerm(index, role);
     if (!term) return null;
     const next = index + term.tokens.length;
     const hasDot =
@@ -77,12 +78,22 @@ export class TokenStream {
       this.isAttached(next, '.') &&
       (this.getToken(next + 1).line > this.getToken(next).line ||
         !isFullStop(this.text, this.getToken(next).start));
-    return { value: term.value, next: hasDot ? next + 1 : next, doubt: term.doubt };
+    const { value, doubt, isAbbreviation, isNative } = term;
+    return { value, next: hasDot ? next + 1 : next, doubt, isAbbreviation, isNative };
   }
 
   createFigure(kind: FigureKind, key: string, first: number, next: number): ParsedFigure {
     const { text, start, end } = this.getSpan(first, next);
     return { text, start, end, kind, key, next };
+  }
+
+  private findTerm(index: number, role: Role): Term | undefined {
+    const terms = index < 0 ? undefined : this.termsByToken[index];
+    if (!terms) return undefined;
+    for (const term of terms) {
+      if (term.role === role && this.hasTokens(index, term)) return term;
+    }
+    return undefined;
   }
 
   private hasTokens(index: number, term: Term): boolean {

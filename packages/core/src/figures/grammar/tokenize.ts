@@ -10,11 +10,12 @@ export interface Token {
 }
 
 const TOKEN =
-  /(https?:\/\/[^\s)\]>]*[^\s)\]>.,;:!?*])|(\d+(?:[.,]\d+|['’]\d{3}(?!\d)){0,8}|(?<![^\s$€£(+~-])\.\d+|\p{N})|([\p{L}\p{M}]+)|[^\s\u200b\u2060]/gu;
+  /(https?:\/\/[^\s)\]>*]*[^\s)\]>.,;:!?*])|(\d+(?:[.,]\d+|['’]\d{3}(?!\d)){0,8}|(?<![^\s$€£(+~-])\.\d+|\p{N})|([\p{L}\p{M}]+)|[^\s\u200b\u2060]/gu;
 const DASH = /[‐‑‒–—]/;
 const COMMA_LIST = /^\d+(?:,\d+){2,}$/;
 const COMMA_GROUPS = /^\d{1,3}(?:,\d{3})+$/;
 const COMMA_LIST_ITEM = /\d+|,/g;
+const ISO_TIME_SEPARATOR = /^-\d\dT\d\d:$/;
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/g;
 
 function normalizeSymbol(symbol: string): string {
@@ -53,6 +54,7 @@ export function tokenize(text: string): Token[] {
   for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
     const { 0: raw, 1: url, 2: number, 3: word, index: start } = match;
     const end = start + raw.length;
+    if (word === 'T' && ISO_TIME_SEPARATOR.test(text.slice(start - 3, start + 4))) continue;
     if (word) addToken('word', (isComposed ? word : word.normalize()).toLowerCase(), start, end);
     else if (url) addToken('url', url, start, end);
     else if (!number) addToken('symbol', normalizeSymbol(raw), start, end);

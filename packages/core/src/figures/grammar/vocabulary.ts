@@ -17,6 +17,8 @@ export interface Term {
   spelling: string;
   tokens: Token[];
   isAbbreviation: boolean;
+  /** False for a term that comes from another language than the text's own. */
+  isNative: boolean;
   doubt?: 'lookalike' | 'article';
 }
 
@@ -54,6 +56,7 @@ function buildTerms(tables: WordSource, lists: WordSource, lexicon?: FigureLexic
         spelling,
         tokens: tokenize(spelling),
         isAbbreviation,
+        isNative: true,
         doubt: lookalikes.includes(spelling) ? 'lookalike' : undefined,
       };
       if (articles.includes(spelling)) term.doubt = 'article';
@@ -90,11 +93,12 @@ function listForeignTerms(primary: Language, secondary: Language[]): Term[] {
   const unlistedTerms = LANGUAGES.filter((code) => code !== primary && !secondary.includes(code))
     .flatMap(getLanguageTerms)
     .filter((term) => UNLISTED_ROLES.includes(term.role))
-    .filter((term) => term.spelling.length >= MIN_UNLISTED_LENGTH && isUsable(term));
+    .filter((term) => term.role === 'month' || term.spelling.length >= MIN_UNLISTED_LENGTH)
+    .filter(isUsable);
   return [
     ...secondary.flatMap(getLanguageTerms).filter(isUsable),
     ...unlistedTerms.map((term): Term => ({ ...term, doubt: 'lookalike' })),
-  ];
+  ].map((term) => ({ ...term, isNative: false }));
 }
 
 function buildVocabulary([primary = 'en', ...secondary]: Language[]): Vocabulary {

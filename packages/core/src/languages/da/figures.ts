@@ -6,7 +6,7 @@ export const figures: FigureLexicon = {
   hasDotOrdinals: true,
   hasCompoundNumbers: true,
   localCurrency: 'DKK',
-  lookalikes: 'første anden andet tredje jan mar jul nok ten',
+  lookalikes: 'første anden andet tredje jan mar jul nok ten mon',
   articles: 'en et',
   tables: {
     cardinal:
@@ -21,6 +21,7 @@ export const figures: FigureLexicon = {
       '1=januar|jan. februar|feb. marts|mar. april|apr. maj juni|jun. juli|jul. august|aug. september|sep.|sept. oktober|okt. november|nov. december|dec.',
     weekday:
       '1=mandag|mandage|mandags tirsdag|tirsdage|tirsdags onsdag|onsdage|onsdags torsdag|torsdage|torsdags fredag|fredage|fredags lørdag|lørdage|lørdags søndag|søndage|søndags',
+    weekdayPrefix: '1=man tir.|tirs. ons tor|tors. fre. lør. søn.',
     period: 'Q=kvartal|kvt.|kv.|k H=halvår W=uge FY=regnskabsår',
     bound:
       'about=ca.|cirka|omkring|omtrent|næsten|knap|godt above=over|mere_end|mindst|minimum below=under|mindre_end|højst|maks.|maksimalt|op_til',
@@ -32,6 +33,7 @@ export const figures: FigureLexicon = {
     minus: 'minus',
     unitModifier: 'nye ekstra hele yderligere',
     countSuffix: 'stk pers',
+    pointWord: 'point',
     rateMarker: 'per pr.',
     rangeFrom: 'fra',
     rangeTo: 'til',
@@ -45,7 +47,9 @@ export const figures: FigureLexicon = {
     accountingLeader: 'resultat resultatet driftsresultat afvigelse pengestrøm var er på',
     idiom: 'til_syvende netto_nul',
     benchmark: 'plan planen mål målet budget budgettet budgetteret prognose prognosen',
-    reportingWord: 'udgør udgjorde nåede endte ligger beløber samlet samlede steg faldt planlagt',
+    reportingWord:
+      'udgør udgjorde nåede endte ligger beløber samlet samlede steg faldt planlagt starter sker holdes sat',
+    changeLeader: 'med fra',
     clauseBreak: 'men mens mod med',
   },
   sentences: {

@@ -21,6 +21,7 @@ export const figures: FigureLexicon = {
       '1=januar|jänner|jan. februar|feb. märz|maerz|mär.|mrz. april|apr. mai juni|jun. juli|jul. august|aug. september|sep.|sept. oktober|okt. november|nov. dezember|dez.',
     weekday:
       '1=montag|montags dienstag|dienstags mittwoch|mittwochs donnerstag|donnerstags freitag|freitags samstag|samstags|sonnabend sonntag|sonntags',
+    weekdayPrefix: '1=mo. di mi do fr. sa so',
     period:
       'Q=quartal|quartals H=halbjahr|halbjahres|hj. W=kw|kalenderwoche|woche FY=gj|geschäftsjahr',
     bound:
@@ -31,9 +32,10 @@ export const figures: FigureLexicon = {
   lists: {
     conjunction: 'und',
     decimalPoint: 'komma',
-    minus: 'minus',
+    minus: 'minus ./..',
     unitModifier: 'weitere weiteren volle vollen zusätzliche',
     countSuffix: 'stk ma',
+    pointWord: 'punkte punkten',
     rateMarker: 'pro je',
     rangeFrom: 'von vom',
     rangeTo: 'bis auf bis_zum',
@@ -48,7 +50,8 @@ export const figures: FigureLexicon = {
     idiom: 'außer_acht in_acht acht_geben acht_zu_geben vier_augen netto_null',
     benchmark: 'plan geplant ziel budget prognose soll vorgabe',
     reportingWord:
-      'beträgt betragen betrug betrugen liegt liegen lag lagen erreicht erreichte beläuft belaufen belief stieg stiegen sank sanken insgesamt erfolgt findet statt',
+      'beträgt betragen betrug betrugen liegt liegen lag lagen erreicht erreichte beläuft belaufen belief stieg stiegen sank sanken insgesamt erfolgt findet statt beginnt startet fällig',
+    changeLeader: 'um',
     clauseBreak: 'aber während gegenüber mit',
   },
   sentences: {

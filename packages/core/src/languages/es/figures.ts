@@ -20,6 +20,7 @@ export const figures: FigureLexicon = {
     month:
       '1=enero|ene. febrero|feb. marzo|mar. abril|abr. mayo junio|jun. julio|jul. agosto|ago. septiembre|setiembre|sep.|sept. octubre|oct. noviembre|nov. diciembre|dic.',
     weekday: '1=lunes martes miércoles jueves viernes sábado|sábados domingo|domingos',
+    weekdayPrefix: '1=lun. mar. mié. jue. vie sáb. dom.',
     period: 'Q=trimestre|t H=semestre|s W=semana',
     bound:
       'about=aproximadamente|aprox.|unos|unas|cerca_de|alrededor_de|casi|en_torno_a above=más_de|más_del|al_menos|por_lo_menos|como_mínimo|superior_a|superior_al below=menos_de|menos_del|como_máximo|inferior_a|inferior_al',
@@ -32,10 +33,11 @@ export const figures: FigureLexicon = {
     ordinalSuffix: 'º ª ° .º .ª er .er',
     linker: 'de del',
     unitModifier: 'últimos últimas próximos próximas primeros',
+    pointWord: 'puntos',
     rateMarker: 'por al',
     rangeFrom: 'de del desde',
-    rangeTo: 'a al hasta',
-    rangeBetween: 'entre',
+    rangeTo: 'a al hasta y_el y_un',
+    rangeBetween: 'entre entre_el entre_un',
     ratioConnector: 'de de_cada de_los de_las sobre',
     negation: 'no nunca',
     dateArticle: 'día',
@@ -46,7 +48,7 @@ export const figures: FigureLexicon = {
     idiom: 'tolerancia_cero desde_cero',
     benchmark: 'plan previsto objetivo meta presupuesto previsión',
     reportingWord:
-      'alcanzó alcanza alcanzaron asciende ascienden ascendió ascendieron sitúa situó suma suman total totales subió bajó lugar',
+      'alcanzó alcanza alcanzaron asciende ascienden ascendió ascendieron sitúa situó suma suman total totales subió bajó lugar comienza empieza celebra',
     clauseBreak: 'pero frente mientras con',
   },
   sentences: {

@@ -21,6 +21,7 @@ export const figures: FigureLexicon = {
       '1=janvier|janv.|jan. février|févr.|fév. mars avril|avr. mai juin juillet|juil. août septembre|sept. octobre|oct. novembre|nov. décembre|déc.',
     weekday:
       '1=lundi|lundis mardi|mardis mercredi|mercredis jeudi|jeudis vendredi|vendredis samedi|samedis dimanche|dimanches',
+    weekdayPrefix: '1=lun. mar. mer jeu ven. sam dim.',
     period: 'Q=trimestre|t H=semestre|s W=semaine|sem.|s',
     bound:
       "about=environ|env.|près_de|presque|autour_de|quelque above=plus_de|au_moins|au_dessus_de|supérieur_à|supérieure_à below=moins_de|au_plus|jusqu'à|en_dessous_de|inférieur_à|inférieure_à",
@@ -35,6 +36,7 @@ export const figures: FigureLexicon = {
     linker: "de d'",
     unitModifier: 'derniers dernières prochains prochaines premiers autres',
     countSuffix: 'etp pers',
+    pointWord: 'point points',
     rateMarker: 'par',
     rangeFrom: 'de du',
     rangeTo: 'à au',
@@ -50,7 +52,7 @@ export const figures: FigureLexicon = {
       'remis_à_neuf flambant_neuf matériel_neuf bâtiment_neuf véhicule_neuf logement_neuf équipement_neuf immeuble_neuf état_neuf regard_neuf est_neuf du_neuf tous_deux zéro_émission tolérance_zéro',
     benchmark: 'plan prévu objectif cible budget prévision',
     reportingWord:
-      'atteint atteignent élève élèvent établit ressort représente total totale augmenté baissé lieu fixé',
+      'atteint atteignent élève élèvent établit ressort représente total totale augmenté baissé lieu fixé commence débute tient prévu',
     clauseBreak: 'mais contre tandis avec',
   },
   sentences: {

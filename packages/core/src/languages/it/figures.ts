@@ -20,6 +20,7 @@ export const figures: FigureLexicon = {
     month:
       '1=gennaio|gen. febbraio|feb. marzo|mar. aprile|apr. maggio|mag. giugno|giu. luglio|lug. agosto|ago. settembre|set.|sett. ottobre|ott. novembre|nov. dicembre|dic.',
     weekday: '1=lunedì martedì mercoledì giovedì venerdì sabato domenica',
+    weekdayPrefix: '1=lun. mar. mer gio. ven. sab. dom.',
     period: 'Q=trimestre|t H=semestre|s W=settimana',
     bound:
       'about=circa|ca.|quasi|intorno_a|circa_il above=oltre|oltre_il|più_di|più_del|almeno|almeno_il|superiore_a|superiore_al below=meno_di|meno_del|al_massimo|fino_a|inferiore_a|inferiore_al',
@@ -32,10 +33,11 @@ export const figures: FigureLexicon = {
     ordinalSuffix: 'º ª °',
     linker: 'di del',
     unitModifier: 'ultimi prossimi ulteriori',
+    pointWord: 'punti',
     rateMarker: 'al',
     rangeFrom: 'da dal',
-    rangeTo: 'a al',
-    rangeBetween: 'tra fra',
+    rangeTo: 'a al e_il',
+    rangeBetween: 'tra fra tra_il',
     ratioConnector: 'su dei delle',
     negation: 'non',
     monthLeader: 'a in entro da',
@@ -45,7 +47,7 @@ export const figures: FigureLexicon = {
     idiom: 'da_zero tolleranza_zero venti_contrari tu_sei',
     benchmark: 'piano previsto obiettivo budget previsione',
     reportingWord:
-      'ammonta ammontano raggiunto raggiunge pari attesta attestano totale totali saliti scesi fissato terrà',
+      'ammonta ammontano raggiunto raggiunge pari attesta attestano totale totali saliti scesi fissato terrà inizia parte avviene',
     clauseBreak: 'ma contro mentre rispetto con',
   },
   sentences: {

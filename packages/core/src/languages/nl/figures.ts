@@ -18,6 +18,7 @@ export const figures: FigureLexicon = {
     month:
       '1=januari|jan. februari|feb. maart|mrt. april|apr. mei juni|jun. juli|jul. augustus|aug. september|sep.|sept. oktober|okt. november|nov. december|dec.',
     weekday: '1=maandag dinsdag woensdag donderdag vrijdag zaterdag zondag',
+    weekdayPrefix: '1=ma di wo do vr za zo',
     period: 'Q=kwartaal|k H=halfjaar W=week|wk. FY=boekjaar',
     bound:
       "about=ongeveer|circa|ca.|rond|zo'n|bijna|ruim above=meer_dan|minstens|minimaal|ten_minste|boven below=minder_dan|hoogstens|maximaal|ten_hoogste|onder",
@@ -29,6 +30,7 @@ export const figures: FigureLexicon = {
     minus: 'minus min negatief',
     ordinalSuffix: 'e ste de',
     unitModifier: 'extra volle opeenvolgende',
+    pointWord: 'punt punten',
     rateMarker: 'per',
     rangeFrom: 'van',
     rangeTo: 'tot naar à t/m tot_en_met',
@@ -40,10 +42,11 @@ export const figures: FigureLexicon = {
     clockSuffix: 'uur u',
     accountingLeader: 'resultaat afwijking saldo kasstroom bedraagt is was',
     idiom:
-      'in_acht_nemen in_acht_genomen in_acht_te bestuur_acht directie_acht raad_acht commissie_acht management_acht men_acht hij_acht zij_acht acht_het acht_de acht_dit acht_dat acht_deze acht_een acht_zich acht_ik acht_men',
+      'in_acht_nemen in_acht_genomen in_acht_te bestuur_acht directie_acht raad_acht commissie_acht management_acht men_acht hij_acht zij_acht acht_het acht_de acht_dit acht_dat acht_deze acht_een acht_zich acht_ik acht_men cfo_acht ceo_acht voorzitter_acht directeur_acht team_acht bedrijf_acht accountant_acht ik_acht',
     benchmark: 'plan gepland doel doelstelling begroting begroot budget prognose',
     reportingWord:
-      'bedraagt bedragen bedroeg bedroegen komt kwam staat ligt totaal totale steeg daalde vindt plaats',
+      'bedraagt bedragen bedroeg bedroegen komt kwam staat ligt totaal totale steeg daalde vindt plaats begint start',
+    changeLeader: 'met',
     clauseBreak: 'maar terwijl tegenover tegen met',
   },
   sentences: {

@@ -6,7 +6,7 @@ export const figures: FigureLexicon = {
   hasDotOrdinals: true,
   hasCompoundNumbers: true,
   localCurrency: 'NOK',
-  lookalikes: 'første andre annet annen tredje jan mar jul nok ten fine',
+  lookalikes: 'første andre annet annen tredje jan mar jul nok ten fine mon',
   articles: 'en ei et',
   tables: {
     cardinal:
@@ -21,6 +21,7 @@ export const figures: FigureLexicon = {
       '1=januar|jan. februar|feb. mars|mar. april|apr. mai juni|jun. juli|jul. august|aug. september|sep.|sept. oktober|okt. november|nov. desember|des.',
     weekday:
       '1=mandag|mandager tirsdag|tirsdager onsdag|onsdager torsdag|torsdager fredag|fredager lørdag|lørdager søndag|søndager',
+    weekdayPrefix: '1=man tir.|tirs. ons tor|tors. fre. lør. søn.',
     period: 'Q=kvartal|kv.|k H=halvår W=uke FY=regnskapsår',
     bound:
       'about=ca.|cirka|omtrent|rundt|om_lag|omkring|nesten|anslagsvis above=over|mer_enn|minst|minimum below=under|mindre_enn|høyst|maks.|maksimalt|inntil|opptil',
@@ -32,6 +33,7 @@ export const figures: FigureLexicon = {
     minus: 'minus',
     unitModifier: 'nye ekstra hele sammenhengende',
     countSuffix: 'stk pers',
+    pointWord: 'poeng',
     rateMarker: 'per pr.',
     rangeFrom: 'fra',
     rangeTo: 'til',
@@ -43,10 +45,11 @@ export const figures: FigureLexicon = {
     periodBlocker: 'denne neste forrige sist hver per',
     clockPrefix: 'kl. klokken klokka',
     accountingLeader: 'resultat resultatet driftsresultat årsresultat avvik kontantstrøm var er på',
-    idiom: 'til_syvende netto_null',
+    idiom: 'til_syvende netto_null tre_i_kraft tre_inn tre_tilbake',
     benchmark: 'plan planen mål målet budsjett budsjettet budsjettert prognose prognosen',
     reportingWord:
-      'utgjør utgjorde nådde endte ligger beløper totalt samlet samlede økte falt steg planlagt',
+      'utgjør utgjorde nådde endte ligger beløper totalt samlet samlede økte falt steg planlagt starter skjer holdes satt',
+    changeLeader: 'med fra',
     clauseBreak: 'men mens mot med',
   },
   sentences: {

@@ -20,6 +20,7 @@ export const figures: FigureLexicon = {
       '1=janeiro|jan. fevereiro|fev. março|mar. abril|abr. maio|mai. junho|jun. julho|jul. agosto|ago. setembro|set. outubro|out. novembro|nov. dezembro|dez.',
     weekday:
       '1=segunda_feira|segunda terça_feira|terça quarta_feira|quarta quinta_feira|quinta sexta_feira|sexta sábado|sábados domingo|domingos',
+    weekdayPrefix: '1=seg. ter qua qui sex sáb. dom.',
     period: 'Q=trimestre|tri|t H=semestre|s W=semana',
     bound:
       'about=aproximadamente|aprox.|cerca_de|quase|em_torno_de|uns|umas above=mais_de|pelo_menos|ao_menos|no_mínimo|acima_de|superior_a below=menos_de|no_máximo|abaixo_de|inferior_a',
@@ -32,6 +33,7 @@ export const figures: FigureLexicon = {
     ordinalSuffix: 'º ª ° .º .ª',
     linker: 'de',
     unitModifier: 'últimos últimas próximos próximas primeiros',
+    pointWord: 'pontos',
     rateMarker: 'por ao',
     rangeFrom: 'de desde',
     rangeTo: 'a para até',
@@ -46,7 +48,7 @@ export const figures: FigureLexicon = {
     idiom: 'do_zero tolerância_zero',
     benchmark: 'plano previsto objetivo meta orçamento previsão',
     reportingWord:
-      'atingiu atinge atingiram alcançou totaliza totalizou soma somam somou ficou total totais subiu caiu ocorre marcado',
+      'atingiu atinge atingiram alcançou totaliza totalizou soma somam somou ficou total totais subiu caiu ocorre marcado começa acontece',
     clauseBreak: 'mas contra enquanto face com',
   },
   sentences: {

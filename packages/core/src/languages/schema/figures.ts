@@ -20,6 +20,8 @@ export interface FigureTables {
   unit: WordTable;
   month: WordTable;
   weekday: WordTable;
+  /** Abbreviations that name a weekday only before a date. */
+  weekdayPrefix?: WordTable;
   /** Numbered periods: Q (quarter), H (half year), W (week) and FY (fiscal year). */
   period: WordTable;
   /** Values are `about`, `above` and `below`. */
@@ -42,6 +44,8 @@ export interface FigureLists {
   unitModifier: WordList;
   /** Counted nouns that are written attached to their number, as in "12ppl". */
   countSuffix?: WordList;
+  /** Words that may mean percentage points. */
+  pointWord: WordList;
   rateMarker: WordList;
   rangeFrom: WordList;
   rangeTo: WordList;
@@ -54,8 +58,10 @@ export interface FigureLists {
   dateArticle?: WordList;
   /** Words after which a lookalike month is a month. */
   monthLeader: WordList;
+  /** Words after which a month has no day: "in March 14 people left". */
+  wholeMonthLeader?: WordList;
   /** An article that "third quarter" takes and "Q3" does not. */
-  periodArticle?: WordList;
+  ordinalArticle?: WordList;
   /** Words after which "week 3" is not a week number. */
   periodBlocker: WordList;
   clockPrefix?: WordList;
@@ -68,6 +74,8 @@ export interface FigureLists {
   benchmark: WordList;
   /** Words that connect a figure to its subject and name no subject themselves. */
   reportingWord: WordList;
+  /** Words after which a figure is a difference or an earlier value, as in "grew by". */
+  changeLeader?: WordList;
   clauseBreak: WordList;
 }
 

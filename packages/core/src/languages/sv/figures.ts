@@ -21,6 +21,7 @@ export const figures: FigureLexicon = {
       '1=januari|jan. februari|feb. mars|mar. april|apr. maj juni|jun. juli|jul. augusti|aug. september|sep.|sept. oktober|okt. november|nov. december|dec.',
     weekday:
       '1=måndag|måndagen|måndags|måndagar tisdag|tisdagen|tisdags|tisdagar onsdag|onsdagen|onsdags|onsdagar torsdag|torsdagen|torsdags|torsdagar fredag|fredagen|fredags|fredagar lördag|lördagen|lördags|lördagar söndag|söndagen|söndags|söndagar',
+    weekdayPrefix: '1=mån tis ons tor|tors fre lör sön',
     period: 'Q=kvartal|kvartalet|kv.|k H=halvår|halvåret W=vecka|v. FY=räkenskapsår',
     bound:
       'about=ca.|cirka|ungefär|omkring|runt|nästan|drygt|knappt above=över|mer_än|minst below=mindre_än|högst|max.|maximalt|upp_till',
@@ -33,6 +34,7 @@ export const figures: FigureLexicon = {
     ordinalSuffix: ':e :a',
     unitModifier: 'nya extra hela ytterligare',
     countSuffix: 'st pers',
+    pointWord: 'enheter',
     rateMarker: 'per',
     rangeFrom: 'från',
     rangeTo: 'till',
@@ -47,7 +49,8 @@ export const figures: FigureLexicon = {
     idiom: 'till_sjunde netto_noll',
     benchmark: 'plan planen mål målet budget budgeten budgeterat prognos prognosen',
     reportingWord:
-      'uppgår uppgick nådde landade ligger totalt totala ökade minskade steg föll planerad sker hålls',
+      'uppgår uppgick nådde landade ligger totalt totala ökade minskade steg föll planerad sker hålls startar börjar satt',
+    changeLeader: 'med från',
     clauseBreak: 'men medan mot jämfört med',
   },
   sentences: {
