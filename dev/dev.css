@@ -9,6 +9,11 @@
   --tint: light-dark(#e7f2ff, #192c40);
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 #root {
   position: relative;
   background: var(--page);
@@ -86,13 +91,12 @@
 }
 .page-preview iframe {
   box-sizing: border-box;
-  width: 794px;
+  width: 820px;
   height: 1123px;
-  padding: 56px;
   border: 2px solid var(--desk);
   background: #fff;
   color-scheme: light;
-  zoom: 0.44;
+  zoom: 0.43;
 }
 
 .dev-panel {

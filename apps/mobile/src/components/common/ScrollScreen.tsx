@@ -1,6 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, SPACE } from '@/theme';
 import { Footer } from './Footer';
@@ -8,11 +12,17 @@ import { Footer } from './Footer';
 interface ScrollScreenProps {
   footer?: ReactNode;
   gutter?: number;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
 /** A scrolling page that keeps the focused field and the footer above the keyboard. */
-export function ScrollScreen({ footer, gutter = SPACE.md, children }: ScrollScreenProps) {
+export function ScrollScreen({
+  footer,
+  gutter = SPACE.md,
+  scrollRef,
+  children,
+}: ScrollScreenProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const padding = {
@@ -22,6 +32,7 @@ export function ScrollScreen({ footer, gutter = SPACE.md, children }: ScrollScre
   return (
     <View style={styles.screen}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         tabIndex={0}
         bottomOffset={footerHeight + SPACE.lg}
         keyboardShouldPersistTaps="handled"
