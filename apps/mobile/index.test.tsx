@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
-import '@preread/mobile/index';
-import { onDeviceModel } from '@preread/mobile/modules/on-device-model';
+import './index';
+import { onDeviceModel } from './modules/on-device-model';
 
 // Only native modules are replaced. The entry, the adapters and the app are the shipped ones.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
@@ -13,10 +13,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('@preread/mobile/modules/on-device-model', () => ({
+jest.mock('./modules/on-device-model', () => ({
   onDeviceModel: { getStatus: jest.fn() },
 }));
-jest.mock('@preread/mobile/modules/store-billing', () => ({
+jest.mock('./modules/store-billing', () => ({
   storeBilling: {
     getPurchases: async () => [],
     finishPurchases: async () => {},
