@@ -1,3 +1,10 @@
 import type { ExportLabels } from '../schema/exportLabels';
 
-export const exportLabels: ExportLabels = {};
+export const exportLabels: ExportLabels = {
+  memo: 'Notat',
+  to: 'Til',
+  from: 'Fra',
+  date: 'Dato',
+  confidential: 'Fortroligt',
+  toCheck: 'Skal kontrolleres',
+};

@@ -1,3 +1,10 @@
 import type { ExportLabels } from '../schema/exportLabels';
 
-export const exportLabels: ExportLabels = {};
+export const exportLabels: ExportLabels = {
+  memo: 'Memo',
+  to: 'Aan',
+  from: 'Van',
+  date: 'Datum',
+  confidential: 'Vertrouwelijk',
+  toCheck: 'Te controleren',
+};

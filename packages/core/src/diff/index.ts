@@ -1,0 +1,2 @@
+export { compareVersions, type VersionComparison } from './compareVersions';
+export type { TextChange } from './diffText';
