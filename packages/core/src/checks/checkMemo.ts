@@ -1,10 +1,10 @@
-import { guardFigures } from '../figures';
 import { getUncoveredSectionText } from '../formats';
 import { analyzeNotes } from '../notes';
 import type { CheckedMemo, Flag, Language, MemoContent } from '../records';
+import { splitSentences, type TextSpan } from '../text';
 import { flagMemo, repeatCorrections } from './flagMemo';
 import { mapPassages, mapSentences } from './passages';
-import type { Draft } from './readMemo';
+import { guardPassage, type Draft } from './readMemo';
 import { cleanSentence } from './register';
 import { removeRepeats } from './repeats';
 
@@ -24,14 +24,15 @@ function createCleanDraft(
   previous?: CheckedMemo,
 ): Draft {
   const { flags = [], resolutions = [], authoredSentences = [] } = previous ?? {};
-  const { figureIndex } = analyzeNotes(notes, language);
-  const cleanContent = mapPassages(content, (passage) =>
-    mapSentences(passage.text, ({ text }) =>
-      authoredSentences.includes(text)
-        ? text
-        : guardFigures(cleanSentence(text, notes, language), figureIndex, language).text,
-    ),
-  );
+  const analysis = analyzeNotes(notes, language);
+  const isAuthored = ({ text }: TextSpan) => authoredSentences.includes(text);
+  const cleanContent = mapPassages(content, ({ text }) => {
+    const cleanText = mapSentences(text, (sentence) =>
+      isAuthored(sentence) ? sentence.text : cleanSentence(sentence.text, notes, language),
+    );
+    return guardPassage(cleanText, splitSentences(cleanText).filter(isAuthored), language, analysis)
+      .text;
+  });
   const draft = { ...cleanContent, language, flags, resolutions, authoredSentences };
   return { ...draft, ...removeRepeats(draft) };
 }

@@ -1,15 +1,30 @@
 import type { Figure } from '../figures';
 import type { NoteLine, NotesAnalysis } from '../notes';
+import { groupBy } from '../notes/groupBy';
+import { MIN_STEM_LENGTH } from '../notes/keywords';
 import { isAmount } from '../notes/noteLine';
 import { countWords } from '../text';
 import { findCue, getLineClauses, getStems, getSubject, isDirectlyBefore } from './clauses';
 import { areComparable, getPeriodKeys, isAlternative, isCorrection } from './corrections';
+import { memoizeByAnalysis } from './memoize';
 import { getCoverage, getSimilarity } from './overlap';
 import { getLineOrigins, type FigureOrigin } from './readMemo';
 
 /** A routine line repeats with other counts without contradicting itself. */
 const MIN_IMPORTANCE = 1.5;
 const MAX_LABEL_WORD_COUNT = 2;
+
+/** Equal for a stem and its abbreviations. */
+function getStemKey(stem: string): string {
+  return stem.slice(0, MIN_STEM_LENGTH);
+}
+
+const getCandidateLines = memoizeByAnalysis(({ lines }) =>
+  groupBy(
+    lines.filter(({ figures, importance }) => figures.length > 0 && importance >= MIN_IMPORTANCE),
+    ({ keywords }) => new Set([...keywords].map(getStemKey)),
+  ),
+);
 
 /** What a figure belongs to: its heading, or a short line above it such as "Option B". */
 function findScope(line: NoteLine, analysis: NotesAnalysis): string | undefined {
@@ -76,8 +91,7 @@ export function findContradiction(
     const [scope, otherScope] = [findScope(origin.line, analysis), findScope(line, analysis)];
     return scope === undefined || otherScope === undefined || scope === otherScope;
   };
-  const [first, ...others] = analysis.lines
-    .filter(({ figures, importance }) => figures.length > 0 && importance >= MIN_IMPORTANCE)
+  const [first, ...others] = (getCandidateLines(analysis).get(getStemKey(subject[0] ?? '')) ?? [])
     .filter(({ keywords }) => getCoverage(subject, [...keywords]) === 1)
     .flatMap((line) => getLineOrigins(line, analysis))
     .filter(

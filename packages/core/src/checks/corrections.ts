@@ -2,6 +2,7 @@ import type { Figure } from '../figures';
 import type { NoteLine, NotesAnalysis } from '../notes';
 import { isAmount } from '../notes/noteLine';
 import { findCue, getLineClauses, getStems, getSubject, isDirectlyBefore } from './clauses';
+import { memoizeByAnalysis } from './memoize';
 import { getCoverage } from './overlap';
 import { getLineOrigins, type FigureOrigin } from './readMemo';
 
@@ -103,18 +104,12 @@ function isCorrectedBy(origin: FigureOrigin, other: FigureOrigin): boolean {
   return hasSameSubject(origin, other) || isAfterthought(origin, other);
 }
 
-const correctionsByAnalysis = new WeakMap<NotesAnalysis, FigureOrigin[]>();
-
-function getCorrections(analysis: NotesAnalysis): FigureOrigin[] {
-  const corrections =
-    correctionsByAnalysis.get(analysis) ??
-    analysis.lines
-      .filter(({ figures, cues }) => figures.length > 0 && cues.has('correction'))
-      .flatMap((line) => getLineOrigins(line, analysis))
-      .filter((origin) => isCorrection(origin, analysis));
-  correctionsByAnalysis.set(analysis, corrections);
-  return corrections;
-}
+const getCorrections = memoizeByAnalysis((analysis) =>
+  analysis.lines
+    .filter(({ figures, cues }) => figures.length > 0 && cues.has('correction'))
+    .flatMap((line) => getLineOrigins(line, analysis))
+    .filter((origin) => isCorrection(origin, analysis)),
+);
 
 /** The figure with which the notes replace `origin`. */
 export function findCorrection(origin: FigureOrigin, analysis: NotesAnalysis): Figure | undefined {

@@ -11,7 +11,7 @@ import {
 } from './clauses';
 import { SOFTENING_CUES } from './figureFlags';
 import { getCoverage, hasStem } from './overlap';
-import { createFlag, hasAnyCue, type MemoSentence } from './readMemo';
+import { createFlag, getSentenceClauses, hasAnyCue, type MemoSentence } from './readMemo';
 import { FLAG_REASONS } from './reasons';
 
 const MIN_RESTATED_COVERAGE = 0.6;
@@ -39,9 +39,9 @@ interface Comparison {
 }
 
 /** A word that the line already holds, as "should" in "should we?", replaces nothing. */
-function addsCue({ sentence, line }: Comparison, kind: CueKind): boolean {
+function addsCue({ sentence, line, analysis }: Comparison, kind: CueKind): boolean {
   const lineText = foldText(line.content);
-  return sentence.clauses.some(({ cues }) =>
+  return getSentenceClauses(sentence, analysis).some(({ cues }) =>
     cues.some((cue) => cue.kind === kind && !lineText.includes(foldText(cue.text))),
   );
 }
@@ -77,7 +77,10 @@ function findDoubtReason(comparison: Comparison): string | undefined {
   }
   const hedge = findCue(clause, 'hedge');
   const isHedgeLost =
-    hedge && isWritten && !hasAnyCue(memoCues, [...SOFTENING_CUES, 'ask', 'risk']);
+    hedge &&
+    isWritten &&
+    !hasAnyCue(memoCues, [...SOFTENING_CUES, 'ask']) &&
+    !addsCue(comparison, 'risk');
   return isHedgeLost ? FLAG_REASONS.lostQualifier(hedge.text) : undefined;
 }
 
@@ -110,7 +113,7 @@ function findNegationReason(comparison: Comparison): string | undefined {
     findCue(other, 'negation') ? [] : getStems(other.keywords),
   );
   // In "no layoffs, closures or cuts", one negation serves each single word of the list.
-  const isNegated = sentence.clauses.some(
+  const isNegated = getSentenceClauses(sentence, analysis).some(
     (other) =>
       findCue(other, 'negation') &&
       (subject.length === 1 || !hasOtherNegation || hasStem(getStems(other.keywords), negatedStem)),

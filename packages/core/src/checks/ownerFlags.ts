@@ -13,7 +13,7 @@ import {
 import { isGivenName } from './nameFlags';
 import { getCoverage } from './overlap';
 import { findQuote } from './passages';
-import { createFlag, hasAnyCue, type MemoSentence } from './readMemo';
+import { createFlag, getSentenceClauses, hasAnyCue, type MemoSentence } from './readMemo';
 import { FLAG_REASONS } from './reasons';
 import { findLinesWithStem } from './sources';
 
@@ -67,8 +67,9 @@ function findAssignment(clause: Clause): Assignment | [] {
 
 /** Flags the memo's owner of a task that the notes give to someone else. */
 function findOtherOwnerFlag(sentence: MemoSentence, analysis: NotesAnalysis): Flag | undefined {
-  const [stated] = sentence.clauses.flatMap(findAssignment);
-  if (!stated || sentence.isAuthored) return undefined;
+  if (sentence.isAuthored || !hasAnyCue(sentence.cues, ['owner', 'action'])) return undefined;
+  const [stated] = getSentenceClauses(sentence, analysis).flatMap(findAssignment);
+  if (!stated) return undefined;
   const isSameWord = (left: TextSpan, right: TextSpan) =>
     foldText(left.text) === foldText(right.text);
   const assignments = sentence.sources

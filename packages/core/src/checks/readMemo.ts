@@ -1,23 +1,19 @@
 import { guardFigures, type Figure, type FigureResult } from '../figures';
 import { isUncoveredSection } from '../formats';
 import { findCues, getKeywords, type CueKind, type NoteLine, type NotesAnalysis } from '../notes';
-import type { CheckedMemo, Flag, TextLocation } from '../records';
+import type { CheckedMemo, Flag, Language, TextLocation } from '../records';
 import { splitSentences, type TextSpan } from '../text';
 import { getLineClauses, splitClauses, type Clause, type NoteClause } from './clauses';
+import { memoizeByAnalysis } from './memoize';
 import { getPassages } from './passages';
-import { traceSentence } from './sources';
+import { traceSentence, type SentenceTrace } from './sources';
 
 /** New memo text. Its `flags` are the earlier version's and the model's, not yet located. */
 export type Draft = Omit<CheckedMemo, 'wordCount'>;
 
-export interface MemoSentence extends TextSpan, TextLocation {
+export interface MemoSentence extends TextSpan, TextLocation, SentenceTrace {
   isAuthored: boolean;
   figures: FigureResult[];
-  clauses: Clause[];
-  cues: ReadonlySet<CueKind>;
-  stems: string[];
-  /** Best match first. */
-  sources: NoteLine[];
 }
 
 /** Where a figure of the memo stands in the notes. */
@@ -27,32 +23,49 @@ export interface FigureOrigin {
   line: NoteLine;
 }
 
+type TracedSentence = Omit<MemoSentence, 'sectionIndex' | 'isAuthored'>;
+
+/** By passage text. Flagging, inspecting and editing a memo all read the same passages. */
+const getTracedPassages = memoizeByAnalysis(() => new Map<string, TracedSentence[]>());
+
+/** Guards `text`, with the spelling in `lockedSpans` left as it is, and traces the result. */
+export function guardPassage(
+  text: string,
+  lockedSpans: readonly TextSpan[],
+  language: Language,
+  analysis: NotesAnalysis,
+): { text: string; sentences: TracedSentence[] } {
+  const guarded = guardFigures(text, analysis.figureIndex, language, { lockedSpans });
+  const sentences = splitSentences(guarded.text).map((span) => {
+    const figures = guarded.results.filter(
+      ({ span: { start } }) => span.start <= start && start < span.end,
+    );
+    return { figures, ...span, ...traceSentence(span.text, figures, analysis) };
+  });
+  // A rewritten passage is guarded again, so that its flags equal those after a relaunch.
+  if (guarded.text === text) getTracedPassages(analysis).set(text, sentences);
+  return { text: guarded.text, sentences };
+}
+
 /** Traces each sentence of `draft`, and each figure in it, to the notes. */
 export function readMemo(draft: Draft, analysis: NotesAnalysis): MemoSentence[] {
+  const tracedPassages = getTracedPassages(analysis);
   return getPassages(draft).flatMap(({ sectionIndex, text }) => {
     if (isUncoveredSection(text)) return [];
-    const lockedSpans = [{ start: 0, end: text.length }];
-    const { results } = guardFigures(text, analysis.figureIndex, draft.language, { lockedSpans });
-    return splitSentences(text).map((span) => {
-      const figures = results.filter(
-        ({ span: { start } }) => span.start <= start && start < span.end,
-      );
-      return {
-        ...span,
-        sectionIndex,
-        isAuthored: draft.authoredSentences.includes(span.text),
-        figures,
-        clauses: splitClauses(
-          span,
-          figures.map((figure) => figure.span),
-          analysis.languages,
-        ),
-        cues: findCues(span.text, analysis.languages),
-        stems: [...new Set(getKeywords(span.text, analysis.languages))],
-        sources: traceSentence(span.text, figures, analysis),
-      };
-    });
+    const sentences =
+      tracedPassages.get(text) ??
+      guardPassage(text, splitSentences(text), draft.language, analysis).sentences;
+    return sentences.map((sentence) => ({
+      ...sentence,
+      sectionIndex,
+      isAuthored: draft.authoredSentences.includes(sentence.text),
+    }));
   });
+}
+
+export function getSentenceClauses(sentence: MemoSentence, analysis: NotesAnalysis): Clause[] {
+  const figureSpans = sentence.figures.map(({ span }) => span);
+  return splitClauses(sentence, figureSpans, analysis.languages);
 }
 
 export function getLineOrigins(line: NoteLine, analysis: NotesAnalysis): FigureOrigin[] {

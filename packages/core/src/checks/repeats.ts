@@ -2,19 +2,27 @@ import { findCues, getKeywords } from '../notes';
 import { groupBy } from '../notes/groupBy';
 import { removeBullet } from '../notes/markup';
 import type { MemoContent } from '../records';
-import { foldText, splitSentences } from '../text';
+import { foldText, splitSentences, type TextSpan } from '../text';
 import { mapPassages, mapSentences } from './passages';
 import type { Draft } from './readMemo';
 
 const MIN_STANDALONE_KEYWORD_COUNT = 2;
 
+function getComparableText({ text }: TextSpan): string {
+  return foldText(removeBullet(text)).replace(/[.!]$/, '');
+}
+
 /** Keeps one occurrence of each repeated sentence, but never empties a section. */
 export function removeRepeats(draft: Draft): MemoContent {
+  const texts = draft.sections.flatMap(({ body }) => splitSentences(body).map(getComparableText));
+  if (new Set(texts).size === texts.length) return draft;
+
   const languages = [draft.language];
   const sentences = draft.sections.flatMap(({ body }, sectionIndex) => {
     let subject = '';
-    return splitSentences(body).map(({ text, start }) => {
-      const words = foldText(removeBullet(text)).replace(/[.!]$/, '');
+    return splitSentences(body).map((sentence) => {
+      const { text, start } = sentence;
+      const words = getComparableText(sentence);
       // "Maria owns this" says something new after each risk.
       const cues = findCues(text, languages);
       const keywordCount = getKeywords(text, languages).length + Number(/\d/.test(text));

@@ -1,8 +1,10 @@
 import { guardFigures, type FigureResult } from '../figures';
-import { analyzeNotes, findCues, getKeywords, type NoteLine, type NotesAnalysis } from '../notes';
+import { analyzeNotes, type CueKind, type NoteLine, type NotesAnalysis } from '../notes';
+import { collectCueKinds, matchCues } from '../notes/cues';
 import { groupBy } from '../notes/groupBy';
-import { MIN_STEM_LENGTH } from '../notes/keywords';
+import { MIN_STEM_LENGTH, selectKeywords } from '../notes/keywords';
 import { findSpanAt } from '../notes/spans';
+import { splitWords } from '../notes/words';
 import type { Language } from '../records';
 
 /** A keyword or figure of a sentence, with the lines that hold it. */
@@ -10,6 +12,13 @@ interface Term {
   lines: readonly NoteLine[];
   weight: number;
   isFigure: boolean;
+}
+
+export interface SentenceTrace {
+  stems: string[];
+  cues: ReadonlySet<CueKind>;
+  /** Best match first. */
+  sources: NoteLine[];
 }
 
 const MAX_SOURCE_COUNT = 4;
@@ -29,14 +38,15 @@ function createTerm(lines: readonly NoteLine[], isFigure: boolean): Term {
   return { lines, isFigure, weight: (isFigure ? FIGURE_WEIGHT : 1) / Math.log2(1 + lines.length) };
 }
 
-/** Picks the line that explains most of the sentence, then repeats for the rest. Best first. */
+/** Picks the line that explains most of the sentence, then repeats for the rest.  */
 export function traceSentence(
   sentence: string,
   figures: readonly FigureResult[],
   analysis: NotesAnalysis,
-): NoteLine[] {
-  const stems = [...new Set(getKeywords(sentence, analysis.languages))];
-  const isNegated = findCues(sentence, analysis.languages).has('negation');
+): SentenceTrace {
+  const words = splitWords(sentence);
+  const stems = [...new Set(selectKeywords(words, analysis.languages))];
+  const cues = collectCueKinds(matchCues(words, analysis.languages));
   let terms = [
     ...stems.map((stem) => createTerm(findLinesWithStem(stem, analysis), false)),
     ...figures.map(({ sources }) => {
@@ -60,7 +70,7 @@ export function traceSentence(
       if (!isRelated) continue;
       const agreement =
         lineCoverage +
-        Number(line.cues.has('negation') === isNegated) +
+        Number(line.cues.has('negation') === cues.has('negation')) +
         Number(sentence.startsWith(line.content));
       const score =
         sharedTerms.reduce((sum, { weight }) => sum + weight, 0) + agreement * TIE_BREAK_WEIGHT;
@@ -71,12 +81,14 @@ export function traceSentence(
     sourceLines.push(line);
     terms = terms.filter((term) => !sharedTerms.includes(term));
   }
-  return sourceLines;
+  return { stems, cues, sources: sourceLines };
 }
 
 /** The lines of `notes` that `sentence` came from, in the notes' order. */
 export function findSourceLines(sentence: string, notes: string, language: Language): NoteLine[] {
   const analysis = analyzeNotes(notes, language);
   const { text, results } = guardFigures(sentence, analysis.figureIndex, language);
-  return traceSentence(text, results, analysis).sort((left, right) => left.index - right.index);
+  return traceSentence(text, results, analysis).sources.sort(
+    (left, right) => left.index - right.index,
+  );
 }

@@ -18,6 +18,11 @@ interface WordPattern {
   match: 'whole' | 'prefix' | 'suffix';
 }
 
+interface Phrase {
+  kind: CueKind;
+  patterns: WordPattern[];
+}
+
 /** Phrases are indexed by this many letters of their first word. */
 const KEY_LENGTH = 3;
 /** A negation at most this many words before a risk denies it: "no sign of data loss". */
@@ -57,14 +62,17 @@ const getPhraseIndex = memoizeByLanguages((lexicons) => {
 export function matchCues(words: readonly string[], languages: readonly Language[]): CueMatch[] {
   const { byPrefix, bySuffix } = getPhraseIndex(languages);
   const matches: CueMatch[] = [];
-  words.forEach((word, start) => {
-    const addIfMatching = ({ kind, patterns }: { kind: CueKind; patterns: WordPattern[] }) => {
+  const addMatches = (phrases: readonly Phrase[] | undefined, start: number) => {
+    if (!phrases) return;
+    for (const { kind, patterns } of phrases) {
       if (patterns.every((pattern, offset) => matchesWord(pattern, words[start + offset]))) {
         matches.push({ kind, start, end: start + patterns.length });
       }
-    };
-    byPrefix.get(word.slice(0, KEY_LENGTH))?.forEach(addIfMatching);
-    bySuffix.get(word.slice(-KEY_LENGTH))?.forEach(addIfMatching);
+    }
+  };
+  words.forEach((word, start) => {
+    addMatches(byPrefix.get(word.slice(0, KEY_LENGTH)), start);
+    if (bySuffix.size > 0) addMatches(bySuffix.get(word.slice(-KEY_LENGTH)), start);
   });
   return matches;
 }

@@ -15,6 +15,10 @@ const CUE_WEIGHTS: Partial<Record<CueKind, number>> = {
   owner: 0.5,
   qualifier: 0.5,
 };
+const FIGURE_WEIGHTS = { money: 3, measure: 2.5, countOrDate: 1.5, other: 0.5 };
+/** Each cue after the strongest counts for less, so that a wordy line cannot win by length. */
+const FURTHER_CUE_FACTOR = 0.5;
+const FULL_STATEMENT_KEYWORD_COUNT = 3;
 /** A line under "Risks" is a risk without saying so. */
 const HEADING_CUE_FACTOR = 0.6;
 const COACH_ANSWER_WEIGHT = 4;
@@ -26,15 +30,24 @@ const MAX_RARE_LINE_COUNT = 6;
 const MIN_NOVELTY = 0.15;
 
 function getCueWeight(cues: ReadonlySet<CueKind>): number {
-  return [...cues].reduce((sum, kind) => sum + (CUE_WEIGHTS[kind] ?? 0), 0);
+  let sum = 0;
+  let strongest = 0;
+  for (const kind of cues) {
+    const weight = CUE_WEIGHTS[kind] ?? 0;
+    sum += weight;
+    strongest = Math.max(strongest, weight);
+  }
+  return strongest + (sum - strongest) * FURTHER_CUE_FACTOR;
 }
 
 function getFigureWeight(figure: Figure): number {
-  if (figure.kind === 'money') return 3;
+  if (figure.kind === 'money') return FIGURE_WEIGHTS.money;
   // A decimal or a scale, as in "0.3x" or "380k", marks a measure and not a count.
   const isMeasure = figure.kind === 'quantity' && /\d\D/.test(figure.text);
-  if (figure.kind === 'percent' || isMeasure) return 2.5;
-  return isAmount(figure) || figure.kind === 'date' ? 1.5 : 0.5;
+  if (figure.kind === 'percent' || isMeasure) return FIGURE_WEIGHTS.measure;
+  return isAmount(figure) || figure.kind === 'date'
+    ? FIGURE_WEIGHTS.countOrDate
+    : FIGURE_WEIGHTS.other;
 }
 
 /** 1 when the line's keywords are rare, and near `MIN_NOVELTY` for one of many look-alike lines. */
@@ -49,21 +62,24 @@ function getNovelty(line: NoteLine, linesByKeyword: ReadonlyMap<string, NoteLine
 
 function getSubstance(line: NoteLine, headingCues: ReadonlySet<CueKind>): number {
   if (line.isCoachQuestion || line.isMetadata) return 0;
-  const hasAmount = line.figures.some(isAmount);
-  if (line.isHeading && !hasAmount) return 0;
+
   const figureWeight = Math.max(0, ...line.figures.map(getFigureWeight));
+  const hasMeasure = figureWeight >= FIGURE_WEIGHTS.measure;
+  if (line.isHeading && !hasMeasure && !(line.cues.has('metric') && line.figures.some(isAmount)))
+    return 0;
   const cueWeight = getCueWeight(line.cues);
   if (line.isCoachAnswer) return COACH_ANSWER_WEIGHT + figureWeight + cueWeight;
 
   const isAttendance =
     line.cues.has('attendance') || (headingCues.has('attendance') && !line.content.endsWith('.'));
   const isNoise = isAttendance || line.keywords.size === 0;
-  if (isNoise && cueWeight === 0 && figureWeight < 2) return 0;
+  if (isNoise && cueWeight === 0 && !hasMeasure) return 0;
 
-  const wordWeight = Math.min(1, line.keywords.size / 3);
-  const textWeight = wordWeight + cueWeight + getCueWeight(headingCues) * HEADING_CUE_FACTOR;
-  const speechFactor = line.speaker !== null && figureWeight < 2 ? SPEECH_FACTOR : 1;
-  const chatterFactor = line.cues.has('chatter') && figureWeight < 2 ? CHATTER_FACTOR : 1;
+  const wordWeight = Math.min(1, line.keywords.size / FULL_STATEMENT_KEYWORD_COUNT);
+  const textWeight =
+    wordWeight + Math.max(cueWeight, getCueWeight(headingCues) * HEADING_CUE_FACTOR);
+  const speechFactor = line.speaker !== null && !hasMeasure ? SPEECH_FACTOR : 1;
+  const chatterFactor = line.cues.has('chatter') && !hasMeasure ? CHATTER_FACTOR : 1;
   return (textWeight + figureWeight) * speechFactor * chatterFactor;
 }
 

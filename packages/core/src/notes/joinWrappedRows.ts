@@ -1,4 +1,5 @@
 import type { Language } from '../records';
+import { isFullStop } from '../text/splitSentences';
 import type { Row } from './rows';
 import { endsWithLinkWord } from './words';
 
@@ -16,6 +17,13 @@ function measureWidth(text: string): number {
   return text.normalize('NFC').replace(/\s{2,}/g, ' ').length;
 }
 
+/** The dot of "kr." before an amount on the next row is not a full stop. */
+function endsSentence(row: Row, next: Row): boolean {
+  if (!SENTENCE_END.test(row.text.slice(-4))) return false;
+  const canBeAbbreviation = row.text.endsWith('.') && /^\d/.test(next.text);
+  return !canBeAbbreviation || isFullStop(`${row.text} ${next.text}`, row.text.length - 1);
+}
+
 function canContinue(row: Row, next: Row): boolean {
   const isProse = row.kind === 'text' || row.kind === 'item';
   const startsWithLabel = /^[\p{L}\p{M} ]{1,25}:\s/u.test(next.text);
@@ -29,7 +37,7 @@ function canContinue(row: Row, next: Row): boolean {
 function findContinuations(rows: readonly Row[], languages: readonly Language[]): Set<Row> {
   const breaks = rows.flatMap((row, index) => {
     const next = rows[index + 1];
-    if (!next || SENTENCE_END.test(row.text.slice(-4)) || !canContinue(row, next)) return [];
+    if (!next || !canContinue(row, next) || endsSentence(row, next)) return [];
     const width = measureWidth(row.text);
     if (width < MIN_WRAP_WIDTH || width > MAX_WRAP_WIDTH) return [];
     const isUnfinished = OPEN_END.test(row.text) || endsWithLinkWord(row.text, languages);

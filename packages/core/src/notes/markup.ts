@@ -9,7 +9,7 @@ const EMPHASIS = /(?<![\p{L}\d])([*_])([^\s*_](?:[^*_]*[^\s*_])?)\1(?![\p{L}\d])
 const MARKUP_CHARACTER = /[<[{*_`]/;
 
 /** A bullet needs a following space, so that the sign of "-0.8M" is kept. */
-const BULLET = /^(?:[-*+–—]\s+|[•◦▪‣·●\uf0b7]\s*|<li>\s*)(?:\[[ xX]\]\s+)?/;
+const BULLET = /^(?:[-*+–—]\s+|[•◦▪‣·●\uf0b7]\s*|<li>\s*)(?:\[[\sxX]\]\s+)?/;
 /** Not before a figure, where `>` means "more than". */
 const QUOTE_MARK = /^>+\s+(?![\s\d$€£])/;
 

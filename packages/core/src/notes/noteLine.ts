@@ -25,7 +25,11 @@ export interface NoteLine extends TextSpan {
   importance: number;
 }
 
-/** Whether `figure` measures something, unlike a date, time or period. */
-export function isAmount({ kind }: Figure): boolean {
-  return kind === 'money' || kind === 'percent' || kind === 'quantity' || kind === 'duration';
+/** "2000" is more often an amount than a year. */
+const BARE_YEAR = /^20(?!00)[0-4]\d$/;
+
+/** Whether `figure` measures something, unlike a date, time, period or year. */
+export function isAmount({ kind, text }: Figure): boolean {
+  if (kind === 'quantity') return !BARE_YEAR.test(text);
+  return kind === 'money' || kind === 'percent' || kind === 'duration';
 }

@@ -57,7 +57,7 @@ export function readLines(
   rows.forEach((row, rowIndex) => {
     const turn = turns.get(row);
     const { contentStart } = turn ?? row;
-    const paragraph = notes.slice(contentStart, row.end).replace(/[\r\n]/g, ' ');
+    const paragraph = notes.slice(contentStart, row.end).replace(/[^\S ]/g, ' ');
     const cells = row.kind === 'table' ? parseTableRow(paragraph) : null;
     if (!cells || !columnNames || !row.followsDirectly) columnNames = cells;
     const isTableHeader = cells !== null && cells === columnNames;

@@ -11,7 +11,7 @@ const MIN_CLAUSE_LENGTH = 40;
 /** Text of this length without punctuation is dictation, and splits at every clause. */
 const MIN_DICTATION_LENGTH = 160;
 const MAX_FRAGMENT_WORD_COUNT = 4;
-const FRAGMENT_CUES: readonly CueKind[] = ['qualifier', 'uncertainty', 'unconfirmed'];
+const FRAGMENT_CUES: readonly CueKind[] = ['qualifier', 'caveat', 'uncertainty', 'unconfirmed'];
 
 interface SplitOptions {
   languages: readonly Language[];

@@ -3,7 +3,8 @@ import type { CueLexicon } from '../languages/schema/cues';
 import type { Language } from '../records';
 import { foldText } from '../text';
 
-const WORD = /[\p{L}\p{N}]+/gu;
+/** Explicit ranges of folded letters, which match faster than `\p{L}`. */
+const WORD = /[\da-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7ff]+/g;
 
 const MAX_LINK_WORD_LENGTH = 12;
 
