@@ -1,10 +1,12 @@
 import type { LifecycleState, Services, Unsubscribe } from '@/services';
 import { Database, Timer } from '@/storage';
+import { createAdviceStore } from './adviceStore';
 import type { StoreContext } from './context';
 import { createDataStore } from './dataStore';
 import { createEntitlementStore } from './entitlementStore';
 import { createGenerationStore } from './generationStore';
 import { createLibraryStore } from './libraryStore';
+import { createLockStore } from './lockStore';
 import { createModelStore } from './modelStore';
 import { createQuotaStore } from './quotaStore';
 import { createSettingsStore } from './settingsStore';
@@ -35,12 +37,14 @@ export function createStores(services: Services) {
   const toast = createToastStore(context);
   const storageHealth = createStorageHealthStore(context, openStorage);
   const settings = createSettingsStore(context);
+  const lock = createLockStore(context, settings);
   const templates = createTemplatesStore(context, settings);
   const quota = createQuotaStore(context);
   const entitlement = createEntitlementStore(context);
   const library = createLibraryStore(context);
   const model = createModelStore(context, library);
   const generation = createGenerationStore(context, { library, model, entitlement, quota });
+  const advice = createAdviceStore(context, { library, generation });
   const data = createDataStore(context, { settings, entitlement, generation });
 
   async function openStorage(): Promise<void> {
@@ -52,6 +56,7 @@ export function createStores(services: Services) {
   }
 
   function handleLifecycleChange(state: LifecycleState): void {
+    lock.getState().handleLifecycleChange(state);
     // iOS can kill an `inactive` app from the app switcher, so every change saves.
     void database.save();
     if (state === 'background') generation.getState().interruptTask();
@@ -86,12 +91,14 @@ export function createStores(services: Services) {
     toast,
     storageHealth,
     settings,
+    lock,
     templates,
     quota,
     entitlement,
     library,
     model,
     generation,
+    advice,
     data,
     start,
     dispose,

@@ -1,3 +1,4 @@
+export { hasPendingAnswer, selectQuestionSet, selectReview } from './adviceState';
 export { createStores, type StoreName, type Stores } from './createStores';
 export type { DataOutcome } from './dataStore';
 export type { PurchaseOutcome, RestoreOutcome } from './entitlementStore';

@@ -1,3 +1,1 @@
-import type { AdviceText } from '../schema/advice';
-
-export const advice: AdviceText = {};
+export { advice } from '../en/advice';

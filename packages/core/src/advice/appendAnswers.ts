@@ -1,0 +1,16 @@
+import { appendToNotes } from '../notes';
+
+export function toSingleLine(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Appends a "Q:" line and an "A:" line for each of `entries`. */
+export function appendAnswers(
+  notes: string,
+  entries: readonly { question: string; answer: string }[],
+): string {
+  const lines = entries.map(
+    ({ question, answer }) => `Q: ${toSingleLine(question)}\nA: ${toSingleLine(answer)}`,
+  );
+  return appendToNotes(notes, lines.join('\n'));
+}

@@ -1,0 +1,10 @@
+export { appendAnswers } from './appendAnswers';
+export { askCoach } from './coach/askCoach';
+export { MAX_COACH_QUESTION_COUNT } from './coach/findGaps';
+export { ADVICE_INSTRUCTIONS } from './instructions';
+export { askToughQuestions } from './questions/askToughQuestions';
+export { applySuggestion } from './review/applySuggestion';
+export { fillReplacement } from './review/replacement';
+export { reviewMemo } from './review/reviewMemo';
+export { MAX_SUB_SCORE, SCORE_WEIGHTS } from './review/scoreMemo';
+export { formatToughQuestions } from './questions/formatToughQuestions';

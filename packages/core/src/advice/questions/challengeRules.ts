@@ -1,0 +1,201 @@
+import type { ChallengeName } from '../../languages/schema/advice';
+import type { FormatKey } from '../memoFormat';
+import { namesOwner } from '../owners';
+import {
+  hasAmount,
+  hasDeadline,
+  hasMoney,
+  hasTopic,
+  isAsk,
+  isMetric,
+  isOwnerlessAction,
+  isRisk,
+  matchAll,
+  matchAny,
+  matchFigure,
+  matchTopic,
+  type Predicate,
+} from '../predicates';
+import { isMiss, statesCause } from '../results';
+
+export interface ChallengeRule {
+  /** Selects the sentences of the memo that invite the question. Absent: it is on the whole memo. */
+  isSubject?: Predicate;
+  /** Recognises an answer among the statements related to the subject. */
+  isAnswer?: Predicate;
+  /** Recognises an answer anywhere in the notes. */
+  isAnswerAnywhere?: Predicate;
+  /** Recognises, anywhere in the notes, the closest fact when there is no answer. */
+  isBackground?: Predicate;
+}
+
+const isMainAsk: Predicate = (statement) =>
+  isAsk(statement) && statement.role !== 'summary' && statement.role !== 'context';
+const isCash = matchAll(matchTopic('cash'), hasMoney);
+const isForecast: Predicate = (statement) =>
+  hasTopic(statement, 'forecast') &&
+  !isMiss(statement) &&
+  statement.role !== 'feedback' &&
+  hasAmount(statement);
+const isGoodResult: Predicate = (statement) =>
+  isMetric(statement) &&
+  hasTopic(statement, 'previous', 'trend') &&
+  !isMiss(statement) &&
+  !isRisk(statement);
+const isUnconfirmed: Predicate = ({ cues }) => cues.has('caveat') || cues.has('uncertainty');
+const isDatedStep: Predicate = (statement) =>
+  statement.role === 'nextSteps' && hasDeadline(statement) && !isForecast(statement);
+const isOpenRisk: Predicate = (statement) => statement.role === 'risk' && isRisk(statement);
+const isResponse = matchAny(namesOwner, matchTopic('response'));
+
+export const CHALLENGE_RULES: Record<ChallengeName, ChallengeRule> = {
+  alternatives: {
+    isSubject: isMainAsk,
+    isAnswerAnywhere: (statement) =>
+      !isAsk(statement) &&
+      hasTopic(statement, 'option') &&
+      (statement.role === 'options' || hasMoney(statement)),
+  },
+  assumption: { isSubject: matchTopic('assumption'), isAnswer: matchTopic('consequence') },
+  cause: {
+    isSubject: matchAny(isMiss, matchAll(isRisk, matchTopic('cause'))),
+    isAnswer: statesCause,
+  },
+  commitment: {
+    isSubject: (statement) => hasTopic(statement, 'commitment') && !hasDeadline(statement),
+    isAnswer: hasDeadline,
+  },
+  confirmation: { isSubject: isUnconfirmed, isAnswer: matchAll(isResponse, hasDeadline) },
+  dissent: { isAnswerAnywhere: matchTopic('dissent') },
+  driver: { isSubject: isGoodResult, isAnswer: matchTopic('cause') },
+  evidence: { isAnswerAnywhere: isMetric },
+  example: {
+    isSubject: ({ role }) => role === 'feedback',
+    isAnswer: matchAny(matchTopic('example'), hasAmount),
+  },
+  forecast: { isSubject: isForecast, isAnswer: matchTopic('assumption', 'cause') },
+  funding: {
+    isSubject: matchAll(isMainAsk, hasMoney),
+    isAnswer: matchTopic('funding'),
+    isBackground: isCash,
+  },
+  impact: {
+    isAnswerAnywhere: (statement) =>
+      hasTopic(statement, 'impact') && hasAmount(statement) && !isAsk(statement),
+  },
+  justification: { isSubject: isMainAsk, isAnswer: matchTopic('cause') },
+  nextStep: { isAnswerAnywhere: isDatedStep },
+  notice: { isAnswerAnywhere: matchTopic('notice') },
+  omission: {
+    isAnswerAnywhere: (statement) => !('sectionIndex' in statement) && isRisk(statement),
+  },
+  owner: { isSubject: isOwnerlessAction, isAnswer: namesOwner },
+  refusal: { isSubject: isMainAsk, isAnswer: matchTopic('consequence') },
+  request: { isAnswerAnywhere: (statement) => statement.role === 'ask' && isAsk(statement) },
+  response: { isSubject: isOpenRisk, isAnswer: isResponse },
+  reversal: { isAnswerAnywhere: matchTopic('reversal') },
+  runway: {
+    isSubject: isCash,
+    isAnswerAnywhere: matchAll(matchTopic('runway', 'burn'), hasAmount),
+  },
+  slippage: { isSubject: isDatedStep, isAnswer: matchTopic('consequence') },
+  worstCase: { isSubject: isOpenRisk, isAnswer: matchAll(isRisk, matchFigure('money')) },
+};
+
+/** What each format's audience asks, hardest first. */
+export const CHALLENGES_BY_FORMAT: Record<FormatKey, readonly ChallengeName[]> = {
+  'board-update': [
+    'cause',
+    'funding',
+    'response',
+    'forecast',
+    'justification',
+    'refusal',
+    'worstCase',
+    'runway',
+    'confirmation',
+    'driver',
+    'owner',
+    'alternatives',
+    'slippage',
+  ],
+  'executive-weekly': [
+    'cause',
+    'response',
+    'justification',
+    'refusal',
+    'slippage',
+    'owner',
+    'driver',
+    'funding',
+    'worstCase',
+    'confirmation',
+  ],
+  'investor-memo': [
+    'runway',
+    'cause',
+    'driver',
+    'response',
+    'forecast',
+    'confirmation',
+    'slippage',
+    'worstCase',
+    'justification',
+  ],
+  'war-room-brief': [
+    'cause',
+    'impact',
+    'confirmation',
+    'notice',
+    'response',
+    'refusal',
+    'owner',
+    'worstCase',
+    'slippage',
+    'funding',
+  ],
+  'one-to-one': [
+    'commitment',
+    'example',
+    'cause',
+    'confirmation',
+    'justification',
+    'refusal',
+    'owner',
+  ],
+  'decision-brief': [
+    'justification',
+    'alternatives',
+    'refusal',
+    'funding',
+    'reversal',
+    'assumption',
+    'response',
+    'dissent',
+    'worstCase',
+    'slippage',
+  ],
+  custom: [
+    'cause',
+    'justification',
+    'response',
+    'funding',
+    'forecast',
+    'refusal',
+    'assumption',
+    'confirmation',
+    'worstCase',
+    'driver',
+    'owner',
+    'slippage',
+  ],
+};
+
+/** Five that need no subject, so that the shortest memo still gets a full set. */
+export const GENERAL_CHALLENGES: readonly ChallengeName[] = [
+  'omission',
+  'request',
+  'nextStep',
+  'evidence',
+  'dissent',
+];

@@ -1,0 +1,48 @@
+import { hasLabel, isAsk, isRisk } from './predicates';
+import type { Statement } from './statements';
+
+const MAX_FOLLOW_UP_COUNT = 3;
+/** A statement with this few keywords, such as "Deadline 5 May", depends on the one before it. */
+const MAX_FRAGMENT_STEM_COUNT = 2;
+/** A stem in more statements than this does not identify a subject by itself. */
+const MAX_RARE_STEM_COUNT = 2;
+const MIN_SHARED_STEM_SHARE = 0.4;
+
+function isFollowUp(statement: Statement): boolean {
+  const { cues, stems, startsParagraph } = statement;
+  if (hasLabel(statement, 'amount', 'deadline', 'owner')) return true;
+  if (!startsParagraph) return !isAsk(statement) && (!isRisk(statement) || cues.has('owner'));
+  return stems.length <= MAX_FRAGMENT_STEM_COUNT && (cues.has('owner') || cues.has('deadline'));
+}
+
+/** `subject` and the statements directly after it that continue it. */
+export function getPassage<S extends Statement>(subject: S, statements: readonly S[]): S[] {
+  const start = statements.indexOf(subject) + 1;
+  const following = statements.slice(start, start + MAX_FOLLOW_UP_COUNT);
+  const end = following.findIndex((next) => next.role !== subject.role || !isFollowUp(next));
+  return [subject, ...(end < 0 ? following : following.slice(0, end))];
+}
+
+/**
+ * The passage of `subject`, then other statements on the same matter, closest first. `minShare`
+ * is the share of the shorter statement's keywords that the two must have in common.
+ */
+export function findRelated<S extends Statement>(
+  subject: S,
+  statements: readonly S[],
+  minShare = MIN_SHARED_STEM_SHARE,
+): S[] {
+  const rareStems = subject.stems.filter(
+    (stem) => statements.filter(({ stems }) => stems.includes(stem)).length <= MAX_RARE_STEM_COUNT,
+  );
+  function getShare({ stems }: S): number {
+    const sharedStems = stems.filter((stem) => subject.stems.includes(stem));
+    const isDistinctive =
+      sharedStems.length > 1 || sharedStems.some((stem) => rareStems.includes(stem));
+    return isDistinctive ? sharedStems.length / Math.min(stems.length, subject.stems.length) : 0;
+  }
+  const matches = statements
+    .filter((statement) => getShare(statement) >= minShare)
+    .sort((left, right) => getShare(right) - getShare(left));
+  return [...new Set([...getPassage(subject, statements), ...matches])];
+}

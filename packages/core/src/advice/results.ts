@@ -1,0 +1,35 @@
+import { getClauses } from './owners';
+import { hasTopic, isAsk, isMetric } from './predicates';
+import type { Statement } from './statements';
+
+const MIN_EXPLANATION_KEYWORD_COUNT = 2;
+
+/** Reads "revenue 4.2M vs plan 4.6M". A figure's key starts with its value. */
+function isBelowTarget(statement: Statement): boolean {
+  if (!isMetric(statement) || !hasTopic(statement, 'target')) return false;
+  const [actual, target] = statement.figures.filter(({ kind }) =>
+    ['money', 'percent', 'quantity'].includes(kind),
+  );
+  return (
+    actual !== undefined &&
+    actual.kind === target?.kind &&
+    parseFloat(actual.key) < parseFloat(target.key)
+  );
+}
+
+/** Whether the statement reports a result that has already fallen short. */
+export function isMiss(statement: Statement): boolean {
+  const { cues } = statement;
+  if (isAsk(statement) || cues.has('tentative') || cues.has('negation')) return false;
+  return hasTopic(statement, 'miss') || isBelowTarget(statement);
+}
+
+/** Notes often give a cause with no "because": "4.2M vs plan 4.6M, two deals slipped". */
+export function statesCause(statement: Statement): boolean {
+  if (hasTopic(statement, 'cause')) return true;
+  if (!isMiss(statement)) return false;
+  const [, ...laterClauses] = getClauses(statement);
+  return laterClauses.some(
+    ({ text, keywords }) => keywords.length >= MIN_EXPLANATION_KEYWORD_COUNT && !/\d/.test(text),
+  );
+}

@@ -1,0 +1,181 @@
+import { findSourceLines } from '../../checks';
+import { getCoverage } from '../../checks/overlap';
+import { isUncoveredSection } from '../../formats';
+import { LANGUAGE_PACKS } from '../../languages';
+import type { CheckedMemo, Suggestion } from '../../records';
+import { splitSentences } from '../../text';
+import { hasLabel } from '../predicates';
+import { findRelated } from '../related';
+import {
+  getMemoRoles,
+  type NoteStatement,
+  readNoteStatements,
+  type Statement,
+} from '../statements';
+import { type Draft, toSentence } from '../wording';
+import { collectFindings, type Finding, getFindingId } from './findings';
+import { NO_REQUEST_ADVICE, REMEDIES, type Remedy } from './remedies';
+import { ANSWER_PLACEHOLDER, replaceTarget } from './replacement';
+
+const MAX_SUGGESTION_COUNT = 6;
+/** With no sentence to relate it to, a line must be one that a board needs. */
+const MIN_UNRELATED_LINE_IMPORTANCE = 4;
+const MIN_RESTATED_COVERAGE = 0.6;
+
+/** A suggestion that is settled but for its wording. */
+export interface SuggestionPlan {
+  draft: Draft;
+  buildSuggestion(wording: string): Suggestion;
+}
+
+type Anchor = Pick<Suggestion, 'id' | 'text' | 'sectionIndex' | 'target'>;
+
+/** The checked sentence, or else the last sentence of the section for the remedy. */
+function findAnchor(finding: Finding, { text, role }: Remedy, memo: CheckedMemo): Anchor | null {
+  const sectionIndex =
+    finding.subject?.sectionIndex ??
+    Math.max(
+      0,
+      getMemoRoles(memo).findIndex((other) => other === role),
+    );
+  const target =
+    finding.subject?.text ?? splitSentences(memo.sections[sectionIndex]?.body ?? '').at(-1)?.text;
+  return target ? { id: getFindingId(finding), text, sectionIndex, target } : null;
+}
+
+function appendSentence(target: string, sentence: string): string {
+  if (isUncoveredSection(target)) return sentence;
+  return `${target}${/[.!?]$/.test(target) ? '' : '.'} ${sentence}`;
+}
+
+function planSentence(anchor: Anchor, draft: Draft, replacesTarget = false): SuggestionPlan {
+  return {
+    draft,
+    buildSuggestion(sentence) {
+      const replacement = replacesTarget ? sentence : appendSentence(anchor.target, sentence);
+      return { ...anchor, replacement, question: null, applied: false };
+    },
+  };
+}
+
+function draftSentence(text: string): Draft {
+  return { kind: 'sentence', sourceTexts: [text], fallback: toSentence(text) };
+}
+
+function planQuestion(
+  anchor: Anchor,
+  { factName, label }: NonNullable<Remedy['prompt']>,
+  finding: Finding,
+  { language }: CheckedMemo,
+): SuggestionPlan {
+  const { facts, factLabels } = LANGUAGE_PACKS[language].advice;
+  const [fallback] = facts[factName];
+  const replacement = label
+    ? appendSentence(anchor.target, `${factLabels[label]} ${ANSWER_PLACEHOLDER}.`)
+    : `${anchor.target.replace(/\.$/, '')} (${ANSWER_PLACEHOLDER}).`;
+  return {
+    draft: {
+      kind: 'question',
+      sourceTexts: finding.subject ? [fallback, anchor.target] : [],
+      fallback,
+    },
+    buildSuggestion: (question) => ({ ...anchor, replacement, question, applied: false }),
+  };
+}
+
+/** Whether `line` says all that `subject` does, so that it can take the sentence's position. */
+function isRestatedBy(subject: Statement, line: Statement): boolean {
+  const hasFigures = subject.figures.every(({ key }) =>
+    line.figures.some((figure) => figure.key === key),
+  );
+  return hasFigures && getCoverage(subject.stems, line.stems) >= MIN_RESTATED_COVERAGE;
+}
+
+/** Whether the check behind `suggestion` passes once it is applied. */
+export function resolvesFinding(suggestion: Suggestion, memo: CheckedMemo): boolean {
+  // The flags' offsets are those of the unchanged text.
+  const changedMemo = { ...memo, ...replaceTarget(memo, suggestion), flags: [] };
+  const countPassed = (findings: Finding[]) => findings.filter(({ isPassed }) => isPassed).length;
+  const findings = collectFindings(changedMemo);
+  const isStillFailed = findings.some(
+    (finding) => !finding.isPassed && getFindingId(finding) === suggestion.id,
+  );
+  return (
+    !isStillFailed && countPassed(findings) > countPassed(collectFindings({ ...memo, flags: [] }))
+  );
+}
+
+/** One plan for each failed check that has a remedy. Those that need no answer come first. */
+export function planSuggestions(memo: CheckedMemo, notes: string): SuggestionPlan[] {
+  const { factLabels, noRequest } = LANGUAGE_PACKS[memo.language].advice;
+  const lines = readNoteStatements(notes, memo.language);
+
+  function findCandidateLines({ subject }: Finding): NoteStatement[] {
+    if (!subject) {
+      const importantLines = lines.filter(
+        ({ importance }) => importance >= MIN_UNRELATED_LINE_IMPORTANCE,
+      );
+      return importantLines.sort((left, right) => right.importance - left.importance);
+    }
+    const sourceTexts = findSourceLines(subject.text, notes, memo.language).map(
+      ({ content }) => content,
+    );
+    return lines
+      .filter(({ text }) => sourceTexts.includes(text))
+      .flatMap((line) => findRelated(line, lines));
+  }
+
+  function planFromNotes(
+    anchor: Anchor,
+    finding: Finding,
+    { statesFact, prompt }: Remedy,
+  ): SuggestionPlan | null {
+    const line = statesFact && findCandidateLines(finding).find(statesFact);
+    if (!line) return null;
+    // A coach answer such as "Dana" is not a sentence by itself.
+    if (line.question !== null && prompt?.label)
+      return planSentence(anchor, draftSentence(`${factLabels[prompt.label]} ${line.text}`));
+    const { subject } = finding;
+    const replacesTarget =
+      subject && !memo.authoredSentences.includes(subject.text) && isRestatedBy(subject, line);
+    return planSentence(anchor, draftSentence(line.text), replacesTarget);
+  }
+
+  function planFromMemo(anchor: Anchor, { checkName, source }: Finding): SuggestionPlan | null {
+    if (!source) return null;
+    const needsLabel = checkName === 'opening' && !hasLabel(source, 'request');
+    return planSentence(
+      anchor,
+      draftSentence(needsLabel ? `${factLabels.request} ${source.text}` : source.text),
+    );
+  }
+
+  function planFinding(finding: Finding): SuggestionPlan[] {
+    const remedy = REMEDIES[finding.checkName];
+    const anchor = remedy && findAnchor(finding, remedy, memo);
+    if (!anchor) return [];
+    const plan = planFromMemo(anchor, finding) ?? planFromNotes(anchor, finding, remedy);
+    if (plan && resolvesFinding(plan.buildSuggestion(plan.draft.fallback), memo)) return [plan];
+
+    const plans = remedy.prompt ? [planQuestion(anchor, remedy.prompt, finding, memo)] : [];
+    if (finding.checkName !== 'decision') return plans;
+    const noRequestAnchor = { ...anchor, id: 'noRequest', text: NO_REQUEST_ADVICE };
+    return [
+      ...plans,
+      planSentence(noRequestAnchor, { kind: 'sentence', sourceTexts: [], fallback: noRequest }),
+    ];
+  }
+
+  const needsAnswer = ({ draft }: SuggestionPlan) => Number(draft.kind === 'question');
+  return collectFindings(memo)
+    .filter(({ isPassed }) => !isPassed)
+    .flatMap(planFinding)
+    .sort((left, right) => needsAnswer(left) - needsAnswer(right))
+    .filter(
+      ({ draft, buildSuggestion }, index, plans) =>
+        plans.findIndex(
+          (other) => other.buildSuggestion('').id === buildSuggestion(draft.fallback).id,
+        ) === index,
+    )
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
