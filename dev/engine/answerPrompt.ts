@@ -1,5 +1,6 @@
 import { ModelError } from '@preread/core/model';
 import { INSTRUCTIONS } from '@preread/core/writer';
+import { answerAdvicePrompt } from './advice';
 import { chooseLineNumbers } from './memo/chooseLineNumbers';
 import { halveSections, raiseRegister, sharpenRisks, tightenSections } from './memo/refineSections';
 import { writeDraft } from './memo/writeDraft';
@@ -19,7 +20,7 @@ const RESPONDERS: readonly (readonly [instructions: string, respond: Responder])
 /** One text per slot. Like a model, the rules learn the task from the instructions alone. */
 export function answerPrompt(prompt: ParsedPrompt, variant: number): string[] {
   const respond = RESPONDERS.find(([text]) => prompt.instructions.startsWith(text))?.[1];
-  const slotTexts = respond?.(prompt, variant);
+  const slotTexts = respond?.(prompt, variant) ?? answerAdvicePrompt(prompt);
   if (!slotTexts) throw new ModelError('failed');
   return slotTexts;
 }

@@ -12,7 +12,7 @@ const MARKUP_REWRITES: readonly Rewrite[] = [
   [/ ?[-=]+> ?/g, ' → '],
 ];
 
-const OPENING_FILLER = String.raw`so(?! far)|okay|ok|well|and|but|or|also|then|yes|oh|alright|anyway|(?:no|right|now|again|otherwise|however|for example)(?=,)`;
+const OPENING_FILLER = String.raw`so(?! far| that)|okay(?! to)|well(?! (?:above|below|ahead|behind|over|under))|and|but|or|also|then|oh|alright|anyway|(?:ok|yes|no|always|right|now|again|otherwise|however|for example)(?=,)`;
 
 const ENGLISH_SPEECH_REWRITES: readonly Rewrite[] = [
   [/^\d\. /, ''],

@@ -1,11 +1,13 @@
 import { ModelError } from '@preread/core/model';
 import { describeModelError } from '@preread/core/tasks';
+import { runCompareCommand } from './compare';
 import { runGuardCommand } from './guard';
 import { runWriteCommand } from './write';
 
 const COMMANDS = new Map<string, (args: string[]) => unknown>([
   ['write', runWriteCommand],
   ['guard', runGuardCommand],
+  ['compare', runCompareCommand],
 ]);
 
 async function runCommand([commandName = '', ...args]: string[]): Promise<void> {

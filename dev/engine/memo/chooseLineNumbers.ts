@@ -1,5 +1,6 @@
 import type { ParsedPrompt } from '../parsePrompt';
 import { chooseSection } from './chooseSection';
+import { MIN_USEFUL_SCORE } from './scoreStatement';
 import { readStatements, sortByScore } from './statements';
 
 /** Answers the selection prompt with the numbers of the best lines for each slot. */
@@ -8,7 +9,7 @@ export function chooseLineNumbers({ instructions, blocks, slots, language }: Par
   const lineNumbers = slots.map((): number[] => []);
   const statements = readStatements(blocks[0]?.lines ?? [], language);
   for (const statement of sortByScore(statements).slice(0, maxLineCount)) {
-    if (statement.score > 0) {
+    if (statement.score >= MIN_USEFUL_SCORE) {
       lineNumbers[chooseSection(statement, slots).index]?.push(statement.lineIndex + 1);
     }
   }

@@ -8,6 +8,8 @@ import { findTopics } from './vocabulary';
 /** A short label such as "Risk:" at the start of a line. */
 export const LABEL_PATTERN = /^(\p{L}+(?: \p{L}+)?) ?: /u;
 
+const SHARED_WORD_WEIGHT = 15;
+
 export function getTextRole(text: string | null | undefined): SectionRole {
   return getSectionRoles([{ text: text ?? '' }])[0] ?? 'other';
 }
@@ -19,15 +21,18 @@ export function getSlotRoles(slots: readonly ParsedSlot[]): SectionRole[] {
 type Evidence = readonly [role: SectionRole, isPresent: boolean, weight: number];
 
 function getRoleEvidence(statement: Statement): Evidence[] {
-  const { text, heading, cues, topics, figures, isSpeech } = statement;
+  const { text, heading, cues, topics, isSpeech } = statement;
   const labelRole = getTextRole(LABEL_PATTERN.exec(text)?.[1]);
   const headingRole = findTopics(heading ?? '').has('badNews') ? 'risk' : getTextRole(heading);
+  const isFuture =
+    topics.has('outlook') || topics.has('possibility') || headingRole === 'nextSteps';
+  const isResult = hasAmount(statement) && !isFuture;
   return [
     [labelRole, labelRole !== 'other', 6],
-    [headingRole, headingRole !== 'other', 3],
+    [headingRole, headingRole !== 'other' && headingRole !== 'summary', 3],
     ['summary', topics.has('status'), 8],
     ['ask', cues.has('ask'), isSpeech ? 2 : 6],
-    ['ask', cues.has('decision') && !cues.has('uncertainty'), 2],
+    ['ask', cues.has('decision') && !cues.has('uncertainty'), 1.7],
     ['recommendation', topics.has('recommendation'), 8],
     ['options', topics.has('options'), 4],
     ['feedback', topics.has('feedback'), 4],
@@ -35,17 +40,14 @@ function getRoleEvidence(statement: Statement): Evidence[] {
     ['risk', /^(?:We )?(?:lost|missed) /i.test(text), 3],
     ['risk', cues.has('ask') && !isSpeech, 2],
     ['risk', labelRole === 'ask', 3],
-    ['risk', topics.has('finding'), 3],
+    ['risk', topics.has('finding') || /\b(?:could|may|might) cost\b/.test(text), 3],
     ['risk', cues.has('uncertainty') || cues.has('negation'), 1],
     ['figures', hasAmount(statement), 1.8],
-    ['figures', hasAmount(statement) && topics.has('metric') && !cues.has('tentative'), 2],
-    ['figures', hasAmount(statement) && cues.has('metric'), 1.8],
-    ['progress', topics.has('progress'), 3],
+    ['figures', isResult && topics.has('metric'), 2],
+    ['figures', isResult && cues.has('metric'), 1.8],
+    ['progress', topics.has('progress'), 4],
     ['progress', cues.has('decision') && !cues.has('uncertainty'), 2],
-    ['nextSteps', topics.has('outlook') || topics.has('dueDate'), 2.6],
-    ['nextSteps', cues.has('action') || cues.has('deadline'), 2.2],
-    ['nextSteps', cues.has('tentative') && figures.some(({ kind }) => kind === 'date'), 2],
-    ['nextSteps', cues.has('tentative') && topics.has('outlook'), 1],
+    ['nextSteps', topics.has('outlook') || cues.has('action') || cues.has('deadline'), 3.2],
     ['ask', cues.has('action') && !topics.has('progress'), 0.9],
     ['context', topics.has('openTopic') || text.includes('?'), 2],
     // A statement with no evidence goes to the most general section that the format has.
@@ -73,15 +75,14 @@ export function chooseSection(statement: Statement, slots: readonly ParsedSlot[]
     const roleScore = evidence
       .filter(([role, isPresent]) => isPresent && role === roles[index])
       .reduce((sum, [, , weight]) => sum + weight, 0);
+    if (roles[index] === 'other') {
+      return roleScore + SHARED_WORD_WEIGHT * (getSharedShare(label) + getSharedShare(hint));
+    }
+    // Separates "Next update" from "Actions under way", which have the same role.
     const sharesTopic =
       statement.topics.has('communication') && findTopics(label).has('communication');
-    const labelShare = sharesTopic ? 1 : getSharedShare(label);
-    const wordScore =
-      roles[index] === 'other'
-        ? 6 * (labelShare + getSharedShare(hint))
-        : 2 * Math.floor(labelShare);
-    return roleScore + wordScore;
+    return roleScore + (sharesTopic ? 1 : 0);
   });
   const bestScore = Math.max(...scores);
-  return { index: scores.indexOf(bestScore), hasEvidence: bestScore > 1 };
+  return { index: scores.indexOf(bestScore), hasEvidence: bestScore > 1 || hasAmount(statement) };
 }

@@ -8,7 +8,7 @@ const MIN_TITLE_WORDS = 5;
 const PREFERRED_MAX_TITLE_WORDS = 14;
 const MAX_TITLE_WORDS = 24;
 const VARIANT_COUNT = 3;
-const CLAUSE_BOUNDARY_PATTERN = /; | \(| [-–—] |, (?=(?:but|which|so|with) )/g;
+const CLAUSE_BOUNDARY_PATTERN = /; | \(| [-–—] |, (?=(?:which|so|with) )/g;
 
 /** The first clause that can stand alone. A qualified figure keeps its whole statement. */
 function getHeadline({ text, cues, language }: Statement): string {

@@ -19,7 +19,7 @@ export const DRAFT_REWRITES: readonly Rewrite[] = [
   [/\bvs\.? (plan|target|budget|forecast) (?=[$€£]?\d)/gi, 'against a $1 of '],
   [/\bvs\.? /gi, 'versus '],
   [/\bw\/ /g, 'with '],
-  [/^Approve /, 'We ask you to approve '],
+  [/^(?:Ask: )?approve /i, 'We ask you to approve '],
   ...SUBJECTLESS_VERBS.map((verb): Rewrite => [
     new RegExp(`^${verb} (?!by |off )`, 'i'),
     `We ${verb} `,

@@ -10,6 +10,8 @@ import { findTopics } from './vocabulary';
 
 const MAX_TOPIC_WORDS = 4;
 const MAX_FRAGMENT_WORDS = 7;
+/** A longer sentence usually names its own subject. */
+const MAX_DEPENDENT_WORDS = 12;
 const LABELLED_ROLES: readonly SectionRole[] = ['ask', 'risk', 'feedback'];
 
 /** Drops a label such as "Risk:" that the section's heading repeats. */
@@ -31,7 +33,9 @@ function getTopicPrefix(statement: Statement): string {
   const isSubject = countWords(topic) <= MAX_TOPIC_WORDS && !findTopics(topic).has('procedure');
   const addsWords = topicWords.length > 0 && !topicWords.some((word) => keywords.has(word));
   const role = getTextRole(topic);
-  const isNeeded = hasAmount(statement) && (role === 'other' || (role === 'figures' && isShort));
+  const isNeeded =
+    hasAmount(statement) &&
+    ((role === 'other' && wordCount <= MAX_DEPENDENT_WORDS) || (role === 'figures' && isShort));
   return isSubject && addsWords && isNeeded && !/: |^We /.test(text) ? `${topic}: ` : '';
 }
 

@@ -1,9 +1,9 @@
-import { findCues } from '@preread/core/notes';
+import { type CueKind, findCues } from '@preread/core/notes';
 import { countWords, splitSentences } from '@preread/core/text';
 import { getSlotName } from '@preread/core/writer';
 import type { ParsedPrompt } from '../parsePrompt';
-import { applyRewrites, type Rewrite } from '../tidySentence';
-import { BOARD_PHRASES, type BoardPhrases } from './boardPhrases';
+import { applyRewrites, capitalizeSentence, type Rewrite } from '../tidySentence';
+import { BOARD_PHRASES, type LeadIn } from './boardPhrases';
 import { getSlotRoles } from './chooseSection';
 import { CONCISE_REWRITES, FORMAL_REWRITES } from './englishRewrites';
 import { phraseStatement } from './phraseStatement';
@@ -15,7 +15,9 @@ import {
   type Statement,
 } from './statements';
 
-const ASIDE_PATTERN = / \([^()]*\)|(?:; |, (?!\d)| because | so that )[^,;]*[^,;.?](?=\.$)/;
+/** A parenthesis, or the last clause unless it states a contrast. */
+const ASIDE_PATTERN = / \([^()]*\)|(?:; |, (?!\d|but )| because | so that )[^,;]*[^,;.?](?=\.$)/;
+const ESSENTIAL_CUES: readonly CueKind[] = ['qualifier', 'uncertainty', 'negation', 'ask'];
 const MIN_CLAUSE_WORDS = 4;
 
 /** The statements of each slot's section, in the exact words of the memo. */
@@ -39,97 +41,117 @@ function readSections({ blocks, slots, language }: ParsedPrompt): Statement[][] 
 }
 
 /** Keeps the memo's own line breaks. */
-function formatSections(sections: readonly Statement[][]): string[] {
-  return sections.map((section) =>
-    section
-      .map(({ text, followsPreviousLine }) => (followsPreviousLine ? ' ' : '\n') + text)
-      .join('')
-      .trim(),
+function formatSection(section: readonly Statement[]): string {
+  const segments = section.map(
+    ({ text, followsPreviousLine }) => (followsPreviousLine ? ' ' : '\n') + text,
   );
+  return segments.join('').trim();
 }
 
-function rewriteEnglish(sections: Statement[][], rewrites: readonly Rewrite[]): Statement[][] {
-  for (const statement of sections.flat()) {
-    if (statement.language === 'en') statement.text = applyRewrites(statement.text, rewrites);
+/** Rewrites each statement in place, and returns how many changed. */
+function rewriteStatements(
+  statements: Statement[],
+  rewrite: (statement: Statement) => string,
+): number {
+  let changeCount = 0;
+  for (const statement of statements) {
+    const text = rewrite(statement);
+    if (text !== statement.text) changeCount += 1;
+    statement.text = text;
   }
-  return sections;
+  return changeCount;
 }
 
-function countSectionWords(sections: readonly Statement[][]): number {
-  return sections.flat().reduce((wordCount, { text }) => wordCount + countWords(text), 0);
+function rewriteEnglish(sections: Statement[][], rewrites: readonly Rewrite[]): number {
+  const statements = sections.flat().filter(({ language }) => language === 'en');
+  return rewriteStatements(statements, ({ text }) => applyRewrites(text, rewrites));
 }
 
-/** Removes a parenthesis or the last clause, unless it qualifies the rest. */
-function removeAside({ text, language }: Statement): string {
+function removeAside({ text, language }: Statement, canRemoveFigures: boolean): string {
   return text.replace(ASIDE_PATTERN, (aside: string, offset: number) => {
+    const mainClause = text.slice(0, offset);
     const cues = findCues(aside, [language]);
-    const isQualifier = cues.has('qualifier') || cues.has('uncertainty') || cues.has('negation');
+    const isEssential =
+      ESSENTIAL_CUES.some((cue) => cues.has(cue)) || (!canRemoveFigures && /\d/.test(aside));
     // Outside English, a comma often opens a clause that the sentence needs.
-    const isNeeded =
-      aside.startsWith(',') && language !== 'en' && !/\d/.test(text.slice(0, offset));
-    const leavesFragment = countWords(text.slice(0, offset)) < MIN_CLAUSE_WORDS;
-    return isQualifier || isNeeded || leavesFragment ? aside : '';
+    const isRequiredClause = aside.startsWith(',') && language !== 'en' && !/\d/.test(mainClause);
+    const leavesFragment =
+      countWords(mainClause) < MIN_CLAUSE_WORDS || /^(?:If|When|Despite|Due|At|For|In) /.test(text);
+    return isEssential || isRequiredClause || leavesFragment ? aside : '';
   });
 }
 
+function removeOpeningWord({ text, language }: Statement): string {
+  const pattern = new RegExp(`^(?:${BOARD_PHRASES[language].optionalOpeners}) `);
+  return pattern.test(text) ? capitalizeSentence(text.replace(pattern, '')) : text;
+}
+
+/** Shortens the wording and keeps every statement. */
+export function tightenSections(prompt: ParsedPrompt): string[] {
+  const sections = readSections(prompt);
+  const changeCount =
+    rewriteEnglish(sections, CONCISE_REWRITES) +
+    rewriteStatements(sections.flat(), removeOpeningWord);
+  if (changeCount === 0)
+    rewriteStatements(sections.flat(), (statement) => removeAside(statement, false));
+  return sections.map(formatSection);
+}
+
 /** Removes the weakest statements, but never a section's last, and then asides. */
-function shortenSections(sections: Statement[][], maxWords: number): Statement[][] {
+export function halveSections(prompt: ParsedPrompt): string[] {
+  const sections = readSections(prompt);
+  rewriteEnglish(sections, CONCISE_REWRITES);
+  const maxWords = prompt.slots.reduce((wordCount, slot) => wordCount + (slot.maxWords ?? 0), 0);
+  const isTooLong = () => countWords(sections.map(formatSection).join(' ')) > maxWords;
   const weakestFirst = sortByScore(sections.flat()).reverse();
   for (const statement of weakestFirst) {
     const section = sections.find((candidate) => candidate.includes(statement)) ?? [];
-    if (section.length > 1 && countSectionWords(sections) > maxWords) {
-      section.splice(section.indexOf(statement), 1);
-    }
+    if (section.length > 1 && isTooLong()) section.splice(section.indexOf(statement), 1);
   }
-  for (const statement of weakestFirst) {
-    if (countSectionWords(sections) > maxWords) statement.text = removeAside(statement);
+  for (const statement of [...weakestFirst, ...weakestFirst]) {
+    if (isTooLong()) statement.text = removeAside(statement, true);
   }
-  return sections;
+  if (isTooLong()) rewriteStatements(weakestFirst, removeOpeningWord);
+  return sections.map(formatSection);
 }
 
-/** Prefers shorter wording, and gives up a statement only when no wording could be shortened. */
-export function tightenSections(prompt: ParsedPrompt): string[] {
-  const sections = readSections(prompt);
-  const maxWords = countSectionWords(sections) * 0.97;
-  return formatSections(shortenSections(rewriteEnglish(sections, CONCISE_REWRITES), maxWords));
-}
-
-export function halveSections(prompt: ParsedPrompt): string[] {
-  const sections = rewriteEnglish(readSections(prompt), CONCISE_REWRITES);
-  const maxWords = prompt.slots.reduce((wordCount, slot) => wordCount + (slot.maxWords ?? 0), 0);
-  return formatSections(shortenSections(sections, maxWords));
-}
-
-function addLeadIn(statement: Statement | undefined, phrase: keyof BoardPhrases): void {
+function addLeadIn(statement: Statement | undefined, kind: LeadIn): void {
   if (!statement) return;
-  const leadIn = BOARD_PHRASES[statement.language][phrase];
+  const leadIn = BOARD_PHRASES[statement.language][kind];
   if (!statement.text.startsWith(leadIn)) statement.text = `${leadIn} ${statement.text}`;
 }
 
+/** Where no wording can be raised, marks the points as a board paper does. */
 export function raiseRegister(prompt: ParsedPrompt): string[] {
-  const sections = rewriteEnglish(readSections(prompt), FORMAL_REWRITES);
-  const askIndex = getSlotRoles(prompt.slots).indexOf('ask');
-  if (askIndex !== 0) addLeadIn(sections[0]?.[0], 'forInformation');
-  addLeadIn(
-    sections[askIndex]?.find(({ cues }) => cues.has('ask')),
-    'forDecision',
-  );
-  return formatSections(sections);
+  const sections = readSections(prompt);
+  if (rewriteEnglish(sections, FORMAL_REWRITES) === 0) {
+    const askIndex = getSlotRoles(prompt.slots).indexOf('ask');
+    if (askIndex !== 0) addLeadIn(sections[0]?.[0], 'forInformation');
+    addLeadIn(
+      sections[askIndex]?.find(({ cues }) => cues.has('ask')),
+      'forDecision',
+    );
+  }
+  return sections.map(formatSection);
 }
 
 /** Ranks the risks, names the main one, and adds the strongest that only the notes held. */
 export function sharpenRisks(prompt: ParsedPrompt): string[] {
-  const sections = readSections(prompt);
+  const sections = readSections(prompt).map(sortByScore);
+  const [risks = []] = sections;
   const [omittedRisk] = sortByScore(readStatements(prompt.blocks[1]?.lines ?? [], prompt.language))
     .filter(({ score, cues, topics }) => score > 1 && cues.has('risk') && !topics.has('reference'))
     .filter((risk) => !sections.flat().some((other) => isRepetitionOf(risk, other)));
-  if (omittedRisk) sections[0]?.push(phraseStatement(omittedRisk, 'risk'));
+  if (omittedRisk) risks.push(phraseStatement(omittedRisk, 'risk'));
 
-  const rankedSections = sections.map(sortByScore);
-  const isRiskSection = getSlotRoles(prompt.slots)[0] === 'risk';
-  addLeadIn(
-    rankedSections[0]?.find(({ cues }) => isRiskSection || cues.has('risk')),
-    'mainRisk',
+  const isNamed = risks.some(({ text, language }) =>
+    text.includes(BOARD_PHRASES[language].mainRisk),
   );
-  return rankedSections.map((section) => section.map(({ text }) => text).join('\n'));
+  const isRiskSection = getSlotRoles(prompt.slots)[0] === 'risk';
+  if (!isNamed)
+    addLeadIn(
+      risks.find(({ cues }) => isRiskSection || cues.has('risk')),
+      'mainRisk',
+    );
+  return sections.map((section) => section.map(({ text }) => text).join('\n'));
 }

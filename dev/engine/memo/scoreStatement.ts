@@ -3,19 +3,39 @@ import type { Statement } from './statements';
 import { findTopics } from './vocabulary';
 
 /** A table row, or text with markup or a long identifier left in it. */
-const NON_PROSE_PATTERN = /[|\\{}[\]@]|\S{40}|\w_\w/;
-const INFORMAL_SPEECH_PATTERN = /\b(?:I|me|my|you|your|like|stuff|things?|here)\b|…|\.{3}| [b-z] /i;
-const LARGE_AMOUNT_PATTERN = /\d\d\D?\d{3}|\d ?[km]/i;
+const NON_PROSE_PATTERN = /[|\\{}[\]@]|\S{40}|\w_\w|\$[a-z]/;
+const INFORMAL_SPEECH_PATTERN =
+  /\b(?:I|me|my|you|your|them|let's|like|well|stuff|things?|here)\b|…|\.{3}| [b-z] |^If [^,]*$/i;
+const REPEATED_PHRASE_PATTERN = /\b(\w+ \w+ \w+)\b.*\b\1\b/i;
+/** A scale, a thousands separator or a round number, unlike a version or a house number. */
+const MEASURE_PATTERN = /\d[kMx]|\d mi|\d[ ,.]\d{3}|^\d+00\b/;
+
+/** A statement below this is used only when the notes hold little else. */
+export const MIN_USEFUL_SCORE = 0.7;
 
 type Factor = readonly [isPresent: boolean, factor: number];
 
-/** Money, a percentage, or a number that is not a small count or a version. */
+export interface StatementSource {
+  /** The line as the prompt gave it. */
+  text: string;
+  importance: number;
+  /** True when the author mostly writes full sentences, so that anything else is suspect. */
+  isInProse: boolean;
+  /** True when the line and its neighbour read as parts of one sentence. */
+  isSplit: boolean;
+}
+
 export function hasAmount({ figures }: Pick<Statement, 'figures'>): boolean {
   return figures.some(
     ({ kind, text }) =>
-      kind === 'money' ||
-      kind === 'percent' ||
-      (kind === 'quantity' && /\d{3}|\d[kMx]|\d mi/.test(text)),
+      kind === 'money' || kind === 'percent' || (kind === 'quantity' && MEASURE_PATTERN.test(text)),
+  );
+}
+
+export function applyFactors(score: number, factors: readonly Factor[]): number {
+  return factors.reduce(
+    (product, [isPresent, factor]) => (isPresent ? product * factor : product),
+    score,
   );
 }
 
@@ -25,11 +45,12 @@ function hasBalancedMarks(text: string): boolean {
 }
 
 function isFragment(statement: Statement, sourceText: string): boolean {
-  const { text, wordCount, isSpeech, language } = statement;
+  const { text, wordCount, isSpeech, language, heading } = statement;
   const linkWords = LANGUAGE_PACKS[language].cues.linkWords.split(/\s+/);
   const endsOpenly =
     /[,:]$/.test(sourceText) || linkWords.includes(sourceText.split(' ').at(-1) ?? '');
-  const isTooShort = isSpeech ? wordCount < 7 : wordCount < 3 && !hasAmount(statement);
+  const isAnswer = heading?.endsWith('?');
+  const isTooShort = isSpeech ? wordCount < 7 : wordCount < 3 && !hasAmount(statement) && !isAnswer;
   return endsOpenly || isTooShort || text.startsWith('(') || !hasBalancedMarks(text);
 }
 
@@ -41,34 +62,48 @@ function isNoise(statement: Statement, sourceText: string): boolean {
   return (isProcedure && !hasMoney) || isCode || isFragment(statement, sourceText);
 }
 
-/** Weighs `importance` by how well the statement would read on its own. 0 excludes it. */
-export function scoreStatement(
-  statement: Statement,
-  importance: number,
-  sourceText: string,
-): number {
-  if (isNoise(statement, sourceText)) return 0;
-  const { text, heading, wordCount, isSpeech, cues, keywords, figures, topics } = statement;
-  const isLargeAmount = hasAmount({
-    figures: figures.filter((figure) => LARGE_AMOUNT_PATTERN.test(figure.text)),
-  });
-  const factors: Factor[] = [
-    [isLargeAmount, 1.4],
-    [topics.has('metric') && hasAmount(statement), 1.3],
+function getSubstanceFactors(statement: Statement): Factor[] {
+  const { heading, figures, topics } = statement;
+  const amounts = figures.filter((figure) => hasAmount({ figures: [figure] }));
+  const largestAmount = Math.max(1, ...amounts.map(({ key }) => Math.abs(parseFloat(key)) || 0));
+  const hasTimeFigure = figures.some(({ kind }) => kind === 'date' || kind === 'duration');
+  return [
+    [largestAmount > 1000, Math.log10(largestAmount) / 3],
+    [topics.has('metric') && hasAmount(statement), 1.4],
+    [statement.cues.has('metric') && hasAmount(statement), 1.3],
+    [figures.length > 0 && !hasAmount(statement) && !hasTimeFigure, 0.6],
+    [topics.has('progress') || topics.has('outlook'), 1.4],
     [findTopics(heading ?? '').has('badNews'), 2.5],
+    [heading?.endsWith('?') ?? false, 4],
+  ];
+}
+
+function getReadabilityFactors(statement: Statement, source: StatementSource): Factor[] {
+  const { text, wordCount, isSpeech, cues, keywords } = statement;
+  const isFullSentence = /^(?:\[.*?\] )?[^\p{Ll}[].*[.!?]\W?$/u.test(source.text);
+  return [
     [wordCount > 45, 0.3],
     [wordCount > 28, 0.7],
-    [wordCount < 7 && !hasAmount(statement), 0.3],
-    [text.endsWith('?'), 0.6],
-    [text.split(', ').length > wordCount / 3 && figures.length === 0, 0.2],
-    [/\b(?:I|my)\b/.test(text), 0.6],
+    [wordCount < 7 && !hasAmount(statement), 0.4],
+    [text.includes('?'), 0.5],
+    [text.split(', ').length > wordCount / 5 && !hasAmount(statement), 0.4],
+    [/\b(?:I|my|^S?[Hh]e)\b/.test(text), 0.6],
     [cues.has('chatter'), 0.4],
-    [isSpeech && !/\] \p{Lu}.*[.!]$/u.test(sourceText), 0.2],
-    [isSpeech && INFORMAL_SPEECH_PATTERN.test(text), 0.3],
-    [isSpeech && keywords.size < wordCount * 0.4, 0.5],
+    [source.isInProse && !isFullSentence && !hasAmount(statement), 0.7],
+    [
+      source.isInProse &&
+        !isFullSentence &&
+        (isSpeech || (source.isSplit && !hasAmount(statement))),
+      0.15,
+    ],
+    [isSpeech && (INFORMAL_SPEECH_PATTERN.test(text) || REPEATED_PHRASE_PATTERN.test(text)), 0.15],
+    [isSpeech && (keywords.size < wordCount * 0.35 || wordCount > 28), 0.4],
   ];
-  return factors.reduce(
-    (score, [isPresent, factor]) => (isPresent ? score * factor : score),
-    importance,
-  );
+}
+
+/** Weighs the line's importance by how well it would read in a memo. 0 excludes it. */
+export function scoreStatement(statement: Statement, source: StatementSource): number {
+  if (isNoise(statement, source.text)) return 0;
+  const factors = [...getSubstanceFactors(statement), ...getReadabilityFactors(statement, source)];
+  return applyFactors(source.importance, factors);
 }

@@ -47,11 +47,20 @@ function nameSpeaker(text: string): string {
   return speaker ? text.replace(/\bI(?: will|['’]ll)\b/, () => `${speaker} will`) : text;
 }
 
+function continuesSentence(lines: readonly ParsedLine[], index: number): boolean {
+  const [previous, line] = [lines[index - 1], lines[index]];
+  if (!previous || !line?.followsPreviousLine) return false;
+  return /^\p{Ll}/u.test(line.text) && !/[.!?]$/.test(previous.text);
+}
+
 /** One statement per line. Their language is the text's own, since the rules can't translate. */
 export function readStatements(lines: readonly ParsedLine[], memoLanguage: Language): Statement[] {
   const language = detectLanguage(lines.map(({ text }) => text).join('\n')) ?? memoLanguage;
   const texts = lines.map(({ text }) => tidySentence(nameSpeaker(text), language));
   const analyses = analyzeTexts(texts, lines, language);
+  const longLines = lines.filter(({ text }) => countWords(text) > MAX_ADDENDUM_WORDS);
+  const isInProse =
+    longLines.filter(({ text }) => /[.?]$/.test(text)).length > longLines.length / 2;
   return lines.map((line, lineIndex) => {
     const text = texts[lineIndex] ?? '';
     const noteLines = analyses[lineIndex] ?? [];
@@ -68,8 +77,12 @@ export function readStatements(lines: readonly ParsedLine[], memoLanguage: Langu
       topics: findTopics(text),
       score: 0,
     };
+    const isSplit = continuesSentence(lines, lineIndex) || continuesSentence(lines, lineIndex + 1);
     const importance = Math.max(0, ...noteLines.map((noteLine) => noteLine.importance));
-    return { ...statement, score: scoreStatement(statement, importance, line.text) };
+    return {
+      ...statement,
+      score: scoreStatement(statement, { text: line.text, importance, isInProse, isSplit }),
+    };
   });
 }
 
@@ -91,6 +104,8 @@ export function joinDependentStatements(statements: readonly Statement[]): State
     if (previous && previous.wordCount + wordCount <= MAX_JOINED_WORDS && isDependent(statement)) {
       previous.text += ` ${text}`;
       previous.wordCount += wordCount;
+      previous.topics = new Set([...previous.topics, ...topics]);
+      previous.cues = new Set([...previous.cues, ...statement.cues]);
     } else {
       joinedStatements.push({ ...statement, score: topics.has('reference') ? score / 10 : score });
     }

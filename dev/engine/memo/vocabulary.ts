@@ -10,25 +10,27 @@ const VOCABULARY = {
   attendance: ATTENDANCE,
   procedure: `${ATTENDANCE} agenda minutes_(were|of|are|by) minuted meeting_(was|took) happy_new
     hope_everyone jump_right ask(s|ed)_(if|how|whether|about) this_call the_floor wrap_up
-    talk_about dagsorden referent referat ordstyrer dirigent velkom justerare motet_(oppn|avslut)
+    talk(ing)?_about other_business fait_a domicilie
+    dagsorden referent referat ordstyrer dirigent velkom justerare motet_(oppn|avslut)
     protokoll dagordning tagesordnung beschlussfahig ordre_du_jour proces-verbal convoca presidee
     seance orden_del_dia se_(celebra|levanta|cierra) ordine_del_giorno verbale presidenza notulen
-    opent_de sluit_de vraagt_(of|zich|hoe|wat) relator ata$ acta$`,
+    opent_de sluit_de vraagt_(of|zich|hoe|wa) relator ata$ acta$`,
   badNews: 'not_so_good bad_news went_wrong',
   metric: `revenue rev$ sales mrr arr$ bookings margin profit ebit cash burn runway churn growth grew
-    users balance budget cost expenses orders backlog pipeline headroom
+    users balance budget cost expenses order backlog pipeline headroom
     omsetning omsaetning omsattning inntekt indtaegt intakt utgift udgift overskud underskud resultat
-    budsjett kostnad umsatz kosten kontostand ausgaben einnahmen chiffre benefice excedent tresorerie
+    kassebeholdning budsjett kostnad umsatz kosten kontostand ausgaben einnahmen chiffre benefice excedent tresorerie
     deficit subvention ingresos gasto saldo presupuesto ricavi bilancio omzet winst begro inkomsten
     uitgaven receita caixa`,
-  progress: `shipped signed launched delivered hired completed finished released restored grew
+  progress: `shipped signed launched delivered hired completed finished released restored grew joined
     promised owe$ owes$ handled levert lansert signert ansatt fullfort leveret levererat klar$
     abgeschlossen erledigt erstellt livre$ realise termine lanzado firmado completato afgerond
     opgeleverd concluid realizad`,
-  outlook: `forecast expect goal next plan_to if_approved raise series_[a-d]$
+  outlook: `forecast expect goal next plan_to if_approved ^(should|fix|limit|add)$ hope_to plan_would planned organizing
+    should_(close|sign|ship|start) series_[a-d]$
     venter neste naeste nasta prognos planer erwart nachste prevoi prevu prochain proxim prossim
     volgend`,
-  dueDate: '(by|innen|inden|senast|senest|bis|avant|antes_de|entro|voor|ate)_(\\w+day|\\d)',
+  possibility: 'could$ might$ kan$ konnte pourrait podria potrebbe',
   recommendation: `recommend i_propose we_propose prefer anbefal rekommend empfehl recommand recomi?end
     raccomand aanbevel voorkeur`,
   options: 'option alternativ opcion opzion optie opcao opcoes mulighed',

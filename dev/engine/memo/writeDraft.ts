@@ -4,7 +4,7 @@ import { tidySentence } from '../tidySentence';
 import { chooseSection, getSlotRoles } from './chooseSection';
 import { chooseTitle } from './chooseTitle';
 import { phraseStatement } from './phraseStatement';
-import { hasAmount } from './scoreStatement';
+import { applyFactors, hasAmount, MIN_USEFUL_SCORE } from './scoreStatement';
 import {
   isRepetitionOf,
   joinDependentStatements,
@@ -13,13 +13,14 @@ import {
   type Statement,
 } from './statements';
 
-const MAX_BODY_WORDS = 320;
+const MAX_BODY_WORDS = 370;
 /** Notes with at most this many statements are used whole. */
 const SHORT_NOTES_STATEMENT_COUNT = 16;
 const MIN_STATEMENT_COUNT = 4;
-const MAX_STATEMENT_COUNT = 25;
-/** Each further statement in a section must score this much more than the one before. */
-const SCORE_STEP = 0.7;
+const MAX_STATEMENT_COUNT = 24;
+const MAX_SECTION_STATEMENTS = 8;
+/** Each further statement in a section needs a higher score, up to this one. */
+const STRONG_SCORE = 3;
 const MAX_EXCERPT_LENGTH = 120;
 
 function isCorrectedLater(statement: Statement, statements: readonly Statement[]): boolean {
@@ -32,8 +33,24 @@ function isCorrectedLater(statement: Statement, statements: readonly Statement[]
   );
 }
 
+/** Lowers a statement's rank for each stronger one that holds the same amount or heading. */
+function rankForVariety(statements: readonly Statement[]): Statement[] {
+  const rankedStatements = sortByScore(statements);
+  const discountedStatements = rankedStatements.map((statement, index) => {
+    const keys = statement.figures.map(({ key }) => key);
+    const discounts = rankedStatements
+      .slice(0, index)
+      .flatMap((other) => [
+        [other.figures.some(({ key }) => keys.includes(key)), 0.6] as const,
+        [other.heading !== null && other.heading === statement.heading, 0.95] as const,
+      ]);
+    return { ...statement, score: applyFactors(statement.score, discounts) };
+  });
+  return sortByScore(discountedStatements);
+}
+
 function fillSections(statements: readonly Statement[], slots: readonly ParsedSlot[]) {
-  const candidates = sortByScore(statements).filter(({ score }) => score > 0);
+  const candidates = rankForVariety(statements.filter(({ score }) => score > 0));
   const sections = slots.map((): Statement[] => []);
   let freeWordCount = MAX_BODY_WORDS;
   for (const statement of candidates) {
@@ -43,8 +60,11 @@ function fillSections(statements: readonly Statement[], slots: readonly ParsedSl
     const isNeeded =
       statements.length <= SHORT_NOTES_STATEMENT_COUNT ||
       includedStatements.length < MIN_STATEMENT_COUNT;
-    const hasRoom = section.length < MAX_STATEMENT_COUNT / slots.length;
-    const isStrong = hasEvidence && statement.score >= (section.length + 1) * SCORE_STEP;
+    const hasRoom =
+      section.length < Math.max(MAX_SECTION_STATEMENTS, MAX_STATEMENT_COUNT / slots.length);
+    const isStrong =
+      hasEvidence &&
+      statement.score >= Math.min((section.length + 1) * MIN_USEFUL_SCORE, STRONG_SCORE);
     const isRedundant =
       includedStatements.some((other) => isRepetitionOf(statement, other)) ||
       isCorrectedLater(statement, candidates);
@@ -61,13 +81,15 @@ function fillSections(statements: readonly Statement[], slots: readonly ParsedSl
 }
 
 function scoreAsLead(statement: Statement, role: SectionRole | undefined): number {
-  // Authors tend to open short notes with the main result.
-  const openingBonus = statement.lineIndex === 0 && role !== 'ask' && !statement.isSpeech ? 3 : 1;
-  const roleBonus = role === 'summary' || role === 'figures' ? 2 : 1;
-  const isSentence = statement.wordCount >= 6 && !statement.text.includes(': ');
-  return (
-    statement.score * openingBonus * roleBonus * (isSentence ? 1.5 : 1) * (role === 'ask' ? 0.3 : 1)
-  );
+  const { score, lineIndex, heading, wordCount, text } = statement;
+  return applyFactors(score, [
+    // Authors tend to open their notes with the main result.
+    [lineIndex === 0 && heading === null, 3],
+    [hasAmount(statement), 2],
+    [role === 'figures' || role === 'progress', 2],
+    [role === 'ask' || role === 'nextSteps', 0.1],
+    [wordCount < 6 || wordCount > 24 || text.includes(': '), 0.5],
+  ]);
 }
 
 /** Moves the main result to the summary, and the main concern too where there are several. */
@@ -88,13 +110,14 @@ function fillSummary(sections: Statement[][], roles: readonly SectionRole[]): vo
   }
   const risks = sections[roles.indexOf('risk')] ?? [];
   const namesConcern = summary.some(({ cues }) => cues.has('risk'));
-  if (!namesConcern && risks.length > 2) summary.push(...risks.splice(0, 1));
+  if (!namesConcern && risks.length > 2 && risks.slice(0, 1).some(hasAmount))
+    summary.push(...risks.splice(0, 1));
 }
 
 function findVagueDeadlines(statements: readonly Statement[]): string {
   return statements
     .filter(({ cues }) => cues.has('ask') || cues.has('action'))
-    .flatMap(({ text }) => text.match(/\w+ (?:soon|asap|at some point)\b(?! as)/i) ?? [])
+    .flatMap(({ text }) => text.match(/\S+ (?:soon|asap|at some point)(?=[.,;])/i) ?? [])
     .map((quote) => `${quote} = no date is given`)
     .join('\n');
 }

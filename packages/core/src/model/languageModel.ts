@@ -21,7 +21,7 @@ export interface GenerateOptions {
   currentMemo?: CheckedMemo;
   /** For `apply`. */
   suggestion?: Suggestion;
-  /** For `coach`: facts that the author has answered or skipped. */
+  /** For `coach`, facts that the author answered or skipped; for `questions`, those asked before. */
   excludedFactKeys?: readonly string[];
   /** True on the one retry after invalid output. */
   isRetry?: boolean;

@@ -1,11 +1,13 @@
+import { runAdviceTask } from '../advice/runAdviceTask';
 import { type Engine, isModelError, type LanguageModel, ModelError } from '../model';
 import { draftMemo } from './draftMemo';
+import { fillSlots } from './fillSlots';
 import { refineMemo } from './refineMemo';
 import { createSelection, type Selection } from './selectLines';
 import { estimateTokens, truncateToTokens } from './tokenBudget';
 import { type TaskInput, throwIfCancelled, type WriterRun } from './writerRun';
 
-const TEMPERATURE = 0.2;
+export const TEMPERATURE = 0.2;
 /** For a retry or a regeneration, where the same reply again would be useless. */
 const VARIED_TEMPERATURE = 0.5;
 const CALIBRATION_SAMPLE_TOKENS = 2500;
@@ -54,7 +56,7 @@ async function runTask(run: WriterRun, selection: Selection): Promise<string> {
     case 'halve':
       return JSON.stringify(await refineMemo(run.task, run));
     default:
-      throw new ModelError('failed');
+      return runAdviceTask(run.task, { ...run, fillSlots: (request) => fillSlots(run, request) });
   }
 }
 

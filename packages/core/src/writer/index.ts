@@ -1,4 +1,4 @@
-export { createWriter } from './createWriter';
+export { createWriter, TEMPERATURE } from './createWriter';
 export { INSTRUCTIONS } from './instructions';
 export { END_MARKER, getSlotName } from './promptFormat';
 export type { PromptBlock, PromptLine, Slot, SlotRequest, TaskContext } from './taskContext';

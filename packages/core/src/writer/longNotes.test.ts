@@ -101,6 +101,7 @@ describe('with 40,000 characters and 12 long headings', () => {
     ),
     emoji: buildNotes((index) => `🧑🏽‍🚀🫠🪫 site ${index} 🧯🪜🫧\n`),
     'one unbroken line': buildNotes((index) => (index * 2_654_435_761).toString(36)),
+    'one table row': `${buildNotes((index) => `| site ${index} is late `).slice(0, -1)}|`,
     dictation: buildLongNotes(40_000, 4).replace(/[.,:\n]+/g, ' '),
   };
   const headings = Array.from({ length: 12 }, (_, index) => ({

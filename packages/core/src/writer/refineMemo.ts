@@ -1,7 +1,7 @@
-import { getSectionRoles, HALVE_RATIO, isUncoveredSection } from '../formats';
+import { HALVE_RATIO, isUncoveredSection } from '../formats';
 import { LANGUAGE_PACKS } from '../languages';
 import { ModelError, type RefinementTask } from '../model';
-import { analyzeNotes, findCues } from '../notes';
+import { analyzeNotes } from '../notes';
 import type { CheckedMemo } from '../records';
 import { countWords } from '../text';
 import type { MemoReply } from './draftMemo';
@@ -11,8 +11,8 @@ import { INSTRUCTIONS } from './instructions';
 import { splitIntoPassages } from './passages';
 import { shortenLabel } from './planPrompt';
 import { getSlotName } from './promptFormat';
-import { getSourceLines } from './sourceLines';
-import type { PromptBlock, SlotRequest } from './taskContext';
+import { buildRiskNotesBlock, findRiskSectionIndexes } from './riskSources';
+import type { SlotRequest } from './taskContext';
 import { batchByTokens, estimateTokens } from './tokenBudget';
 import { trimToWordLimit } from './wordLimit';
 import type { WriterRun } from './writerRun';
@@ -36,19 +36,6 @@ const WORD_LIMITS: Record<RewriteTask, (wordCount: number) => number> = {
   halve: (wordCount) => wordCount * 0.45,
 };
 
-/** The risk sections; in a format without one, the sections that mention a risk, or the last. */
-function findRiskSectionIndexes(run: WriterRun, { sections }: CheckedMemo): number[] {
-  const roles = getSectionRoles(run.headings, run.options.formatKey);
-  const { languages } = analyzeNotes(run.notes, run.language);
-  const riskIndexes = sections.flatMap(({ body }, index) => {
-    const isRiskSection = roles.includes('risk')
-      ? roles[index] === 'risk'
-      : findCues(body, languages).has('risk');
-    return isRiskSection ? index : [];
-  });
-  return riskIndexes.length > 0 ? riskIndexes : [sections.length - 1];
-}
-
 function getPassages(task: RewriteTask, run: WriterRun, memo: CheckedMemo, maxTokens: number) {
   const riskIndexes = task === 'risks' ? findRiskSectionIndexes(run, memo) : null;
   return memo.sections.flatMap(({ heading, body }, sectionIndex): Passage[] => {
@@ -58,15 +45,6 @@ function getPassages(task: RewriteTask, run: WriterRun, memo: CheckedMemo, maxTo
     const texts = hasText ? splitIntoPassages(body, maxTokens) : [''];
     return texts.map((text) => ({ sectionIndex, label: shortenLabel(heading), text }));
   });
-}
-
-/** Each risk in the notes, and the line after it, which often names the owner or the response. */
-function buildRiskNotesBlock({ notes, language }: WriterRun): PromptBlock {
-  const lines = getSourceLines(notes, language).flatMap((line, index, allLines) => {
-    if (line.cues.has('risk')) return { ...line, priority: 1 + line.importance };
-    return allLines[index - 1]?.cues.has('risk') ? { ...line, priority: line.importance } : [];
-  });
-  return { label: LANGUAGE_PACKS[language].prompts.notesLabel, lines };
 }
 
 function buildRewriteRequest(task: RewriteTask, run: WriterRun, batch: Passage[]): SlotRequest {
@@ -98,12 +76,13 @@ async function rewritePassages(task: RewriteTask, run: WriterRun, memo: CheckedM
   for (const [batchIndex, batch] of batches.entries()) {
     const request = buildRewriteRequest(task, run, batch);
     // Only the first batch sees the notes, or each batch would add the same risks.
-    const notesBlocks = task === 'risks' && batchIndex === 0 ? [buildRiskNotesBlock(run)] : [];
-    const slotTexts = await fillSlots(
-      run,
-      { ...request, blocks: [...request.blocks, ...notesBlocks] },
-      { start: batchIndex / batches.length, end: (batchIndex + 1) / batches.length },
-    );
+    const notesBlocks =
+      task === 'risks' && batchIndex === 0 ? [buildRiskNotesBlock(run, memo)] : [];
+    const blocks = [...request.blocks, ...notesBlocks];
+    // With no risk in the memo or the notes, a model could only invent one.
+    if (blocks.every(({ lines }) => lines.length === 0)) continue;
+    const range = { start: batchIndex / batches.length, end: (batchIndex + 1) / batches.length };
+    const slotTexts = await fillSlots(run, { ...request, blocks }, range);
     const isReplyEmpty = slotTexts.every((text) => text === '');
     if (isReplyEmpty && batch.some(({ text }) => text !== ''))
       throw new ModelError('invalidOutput');

@@ -1,5 +1,5 @@
 import { LANGUAGE_PACKS } from '../languages';
-import type { CueKind } from '../notes';
+import type { CueKind, NoteLine } from '../notes';
 import { callEngine } from './callEngine';
 import { INSTRUCTIONS } from './instructions';
 import {
@@ -20,17 +20,16 @@ const MIN_LINES_PER_CHUNK = 8;
 const TOKENS_PER_LINE_NUMBER = 5;
 const READING_PROGRESS_SHARE = 0.4;
 const TOP_RANKED_LINE_COUNT = 15;
+/** The `NoteLine.importance` of what a board needs. */
+const BOARD_IMPORTANCE = 3;
 
 /** A line with one of these cues reaches the writing call even if the model skipped it. */
 const CUE_PRIORITIES: readonly (readonly [CueKind, number])[] = [
   ['ask', 1.5],
   ['risk', 1],
-  ['correction', 1],
   ['deadline', 1],
   ['decision', 0.5],
 ];
-/** A date is often a deadline that no cue names. */
-const DATE_PRIORITY = 0.5;
 
 /** The progress of selection. It outlives an overflow and the retry, so no chunk is read twice. */
 export interface Selection {
@@ -84,14 +83,19 @@ async function readChunk(run: WriterRun, selection: Selection, chunk: SourceLine
   selection.readLineCount += chunk.length;
 }
 
+function getRulePriority({ cues, figures, isCoachAnswer }: NoteLine): number {
+  const correctsFigure = cues.has('correction') && figures.length > 0;
+  if (isCoachAnswer || correctsFigure) return 1;
+  return CUE_PRIORITIES.find(([cue]) => cues.has(cue))?.[1] ?? 0;
+}
+
 function prioritizeLines(lines: SourceLine[], { modelPriorities }: Selection): PromptLine[] {
   const rankedLines = [...lines].sort((a, b) => b.importance - a.importance);
   const topRankedLines = new Set(rankedLines.slice(0, TOP_RANKED_LINE_COUNT));
   return lines.flatMap((line, index) => {
-    const datePriority = line.hasDate && line.importance > 0 ? DATE_PRIORITY : 0;
-    const cuePriority = CUE_PRIORITIES.find(([cue]) => line.cues.has(cue))?.[1] ?? datePriority;
-    const priority = cuePriority + (modelPriorities.get(index) ?? 0);
-    const isSelected = priority > 0 || topRankedLines.has(line);
+    const priority = getRulePriority(line.noteLine) + (modelPriorities.get(index) ?? 0);
+    const isImportant = line.noteLine.importance >= BOARD_IMPORTANCE || topRankedLines.has(line);
+    const isSelected = priority > 0 || isImportant;
     return isSelected ? { ...line, priority: priority + 2 * line.importance } : [];
   });
 }

@@ -1,16 +1,17 @@
 import { analyzeNotes, type NoteLine } from '../notes';
 import type { Language } from '../records';
-import { truncateToTokens } from './tokenBudget';
+import { splitIntoPassages } from './passages';
+import { estimateTokens, truncateToTokens } from './tokenBudget';
 
 const MAX_HEADING_TOKENS = 45;
+const MAX_LINE_TOKENS = 400;
 
 /** A line of the notes as the model reads it. */
 export interface SourceLine {
   index: number;
   text: string;
   heading: string | null;
-  cues: NoteLine['cues'];
-  hasDate: boolean;
+  noteLine: NoteLine;
   /** The line's importance relative to the most important line, from 0 to 1. */
   importance: number;
 }
@@ -19,6 +20,11 @@ function formatLineText({ content, speaker, isHeading, isMetadata }: NoteLine): 
   if (isMetadata) return `\`${content}\``;
   if (isHeading) return content.endsWith(':') ? content : `${content}:`;
   return speaker ? `[${speaker}] ${content}` : content;
+}
+
+/** A table row is one line of any length, and no line may exceed a chunk. */
+function splitLongText(text: string): string[] {
+  return estimateTokens(text) > MAX_LINE_TOKENS ? splitIntoPassages(text, MAX_LINE_TOKENS) : [text];
 }
 
 export function getSourceLines(notes: string, language: Language): SourceLine[] {
@@ -37,12 +43,12 @@ export function getSourceLines(notes: string, language: Language): SourceLine[] 
   return lines
     .filter((line) => !isShownAsHeading(line))
     .filter((line) => !(line.isCoachQuestion && lines[line.index + 1]?.isCoachAnswer))
-    .map((line, index) => ({
+    .flatMap((line) => splitLongText(formatLineText(line)).map((text) => ({ line, text })))
+    .map(({ line, text }, index) => ({
       index,
-      text: formatLineText(line),
+      text,
       heading: headings[line.index] ?? null,
-      cues: line.cues,
-      hasDate: line.figures.some(({ kind }) => kind === 'date'),
+      noteLine: line,
       importance: line.importance / maxImportance,
     }));
 }
