@@ -2,6 +2,7 @@ import type {
   CheckedMemo,
   Language,
   Memo,
+  MemoContent,
   MemoVersion,
   VersionSource,
 } from '@preread/core/records';
@@ -33,6 +34,8 @@ export interface LibraryState {
    * resolutions and added lines. A memo's first version counts toward the quota, in one commit.
    */
   addVersion(memoId: string, content: CheckedMemo, source: VersionSource): MemoVersion | null;
+  /** For each keystroke of a hand edit, so that it survives a kill. `undefined` discards it. */
+  setPendingEdit(memoId: string, pendingEdit: MemoContent | undefined): void;
   switchVersion(memoId: string, versionId: string): void;
   /** Also deletes its versions and advice. Refunds no quota. */
   deleteMemo(memoId: string): Promise<void>;

@@ -152,6 +152,15 @@ describe('versions', () => {
     });
   });
 
+  it('keeps an unfinished hand edit after a kill', async () => {
+    const memoId = await app.createGeneratedMemo();
+    const pendingEdit = { title: 'Half-typed tit', sections: [] };
+    app.library.setPendingEdit(memoId, pendingEdit);
+    await jest.advanceTimersByTimeAsync(AUTOSAVE_IDLE_MS);
+    await app.launch();
+    expect(getMemo(memoId).pendingEdit).toEqual(pendingEdit);
+  });
+
   it('restores the title and status of the version switched to', async () => {
     const memoId = await app.createGeneratedMemo();
     const generatedMemo = getMemo(memoId);

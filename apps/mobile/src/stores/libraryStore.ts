@@ -133,6 +133,12 @@ export function createLibraryStore(context: StoreContext): StoreApi<LibraryState
       saveMemo({ ...memo, ...getCurrentVersionFields(version), countedMonth });
       return version;
     },
+    setPendingEdit(memoId, pendingEdit) {
+      const memo = findMemo(memoId);
+      if (!memo) return;
+      tables.memos.putRecords([{ ...memo, pendingEdit }]);
+      database.scheduleSave();
+    },
     switchVersion(memoId, versionId) {
       const memo = findMemo(memoId);
       const version = selectVersions(get(), memoId).find(({ id }) => id === versionId);

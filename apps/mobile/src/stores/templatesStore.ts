@@ -1,9 +1,8 @@
 import { DEFAULT_SETTINGS, getUpdateTimestamp, type Template } from '@preread/core/records';
+import type { TemplateContent } from '@preread/core/templates';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { StoreContext } from './context';
 import type { SettingsState } from './settingsStore';
-
-type TemplateContent = Pick<Template, 'name' | 'headings'>;
 
 /** The caller validates a template's content first. */
 export interface TemplatesState {

@@ -31,6 +31,7 @@ describe('parseBackup', () => {
     ['a generated memo without a version', ({ memos }) => (memos[0].currentVersionId = null)],
     ['a memo without headings', ({ memos }) => (memos[0].headingsSnapshot = [])],
     ['a template without headings', ({ templates }) => (templates[0].headings = [])],
+    ['an overlong template name', ({ templates }) => (templates[0].name = 'x'.repeat(41))],
     ['a missing parent version', ({ versions }) => (versions[0].parentVersionId = UNKNOWN_ID)],
     ['a version without a memo', ({ memos }) => memos.pop()],
     [
@@ -73,6 +74,11 @@ describe('mergeLibrary', () => {
 
   it('replaces an older local memo', () => {
     expect(mergeRecords({ memos: [olderMemo] }, { memos: [newerMemo] }).memos).toEqual([newerMemo]);
+  });
+
+  it('keeps a local memo that has an unfinished hand edit', () => {
+    const memos = [{ ...olderMemo, pendingEdit: { title: 'My title', sections: [] } }];
+    expect(mergeRecords({ memos }, { memos: [newerMemo] }).memos).toEqual([]);
   });
 
   it('adds the versions that a newer local memo lacks', () => {

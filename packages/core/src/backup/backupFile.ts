@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { getLocalMonth } from '../account';
 import type { Settings } from '../records';
+import { validateTemplate } from '../templates';
 import { hasValidReferences, removeDanglingReferences } from './references';
 import {
   BACKUP_FORMAT,
@@ -33,6 +34,13 @@ export function serializeBackup(library: Library, settings: Settings, now: Date)
   return JSON.stringify(backup);
 }
 
+/** A name in use is no error here, because the merge renames the template. */
+function hasValidTemplates({ templates }: Library): boolean {
+  return templates
+    .flatMap((template) => validateTemplate(template, []))
+    .every(({ code }) => code === 'nameInUse');
+}
+
 /** Validates the whole file, references included. */
 export function parseBackup(text: string): { backup: Backup } | { errorCode: BackupErrorCode } {
   let json: unknown;
@@ -46,5 +54,6 @@ export function parseBackup(text: string): { backup: Backup } | { errorCode: Bac
   if (!v.is(BackupHeaderSchema, json)) return { errorCode: 'foreign' };
   if (json.formatVersion > BACKUP_FORMAT_VERSION) return { errorCode: 'newerFormat' };
   const { success, output } = v.safeParse(BackupSchema, json, { abortEarly: true });
-  return success && hasValidReferences(output) ? { backup: output } : { errorCode: 'invalid' };
+  const isValid = success && hasValidReferences(output) && hasValidTemplates(output);
+  return isValid ? { backup: output } : { errorCode: 'invalid' };
 }

@@ -1,9 +1,7 @@
 import { DEFAULT_SETTINGS, type Memo, type Settings, type Template } from '../records';
-import { foldText } from '../text';
+import { createUniqueName } from '../templates';
 import { indexById } from './references';
 import type { Backup, Library } from './schema';
-
-const MAX_TEMPLATE_NAME_LENGTH = 40;
 
 /** The restored records that match no local record, by id or by `getKey`. */
 function selectAbsent<T extends { id: string }>(
@@ -18,6 +16,8 @@ function selectAbsent<T extends { id: string }>(
 
 /** Null keeps the local memo. */
 function mergeMemo(local: Memo | undefined, restored: Memo): Memo | null {
+  // An unfinished hand edit is newer work that `updatedAt` does not show.
+  if (local?.pendingEdit) return null;
   const isRestoredNewer = restored.updatedAt > (local?.updatedAt ?? '');
   const [older, newer] = !local || isRestoredNewer ? [local, restored] : [restored, local];
   // A newer draft contributes its notes, but must not detach the older copy's versions.
@@ -34,16 +34,10 @@ function mergeTemplates(local: Template[], restored: Template[]): Template[] {
     ({ id, updatedAt }) => updatedAt > (localById.get(id)?.updatedAt ?? ''),
   );
   const newerById = indexById(newerTemplates);
-  const usedNames = new Set(
-    local.filter(({ id }) => !newerById.has(id)).map(({ name }) => foldText(name)),
-  );
+  const usedNames = local.filter(({ id }) => !newerById.has(id)).map(({ name }) => name);
   return newerTemplates.map((template) => {
-    let name = template.name;
-    for (let copyNumber = 2; usedNames.has(foldText(name)); copyNumber += 1) {
-      const suffix = ` ${copyNumber}`;
-      name = template.name.slice(0, MAX_TEMPLATE_NAME_LENGTH - suffix.length) + suffix;
-    }
-    usedNames.add(foldText(name));
+    const name = createUniqueName(template.name, usedNames);
+    usedNames.push(name);
     return { ...template, name };
   });
 }

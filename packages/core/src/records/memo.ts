@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { LanguageSchema } from './language';
 import { IdSchema, MonthSchema, TimestampSchema } from './primitives';
+import { SectionSchema } from './version';
 
 export const MemoSchema = v.object({
   id: IdSchema,
@@ -21,6 +22,8 @@ export const MemoSchema = v.object({
   notes: v.string(),
   status: v.picklist(['draft', 'generated', 'edited']),
   currentVersionId: v.nullable(IdSchema),
+  /** Hand-edited text that is not yet a version. */
+  pendingEdit: v.optional(v.object({ title: v.string(), sections: v.array(SectionSchema) })),
   countedMonth: v.nullable(MonthSchema),
   createdAt: TimestampSchema,
   updatedAt: TimestampSchema,
