@@ -1,9 +1,10 @@
+import fc from 'fast-check';
 import { createCannedModel } from '../../../../test/support/cannedModel';
 import { checkBody, getBodies, listFlags } from '../../../../test/support/checkBody';
 import { PARALLEL_MEMOS } from '../../../../test/support/parallelMemos';
 import { LANGUAGES } from '../records';
 import { writeMemo } from '../tasks';
-import { FLAG_REASONS, inspectMemo } from '.';
+import { applyManualEdit, FLAG_REASONS, inspectMemo, resolveFlag } from '.';
 
 describe.each(LANGUAGES)('a faithful memo in %s', (language) => {
   const checkAgainst = (notesLanguage) =>
@@ -96,5 +97,53 @@ describe('a model that misbehaves', () => {
       ['halve', 'Cash is 11.8M.'],
     );
     expect(listFlags(memo)).toEqual([['11.8M', FLAG_REASONS.lostQualifier('unaudited')]]);
+  });
+});
+
+describe('any memo', () => {
+  const { notes, memo: faithfulText } = PARALLEL_MEMOS.en;
+  const pieces = [
+    ...faithfulText.split(' '),
+    '12%',
+    'Sarah',
+    'someone must',
+    '\n- ',
+    '**',
+    'TBC',
+    '?',
+  ];
+  const arbitraryText = fc
+    .array(fc.constantFrom(...pieces), { maxLength: 30, size: 'max' })
+    .map((words) => words.join(' '));
+  const arbitraryMemo = fc
+    .tuple(arbitraryText, arbitraryText)
+    .map((bodies) =>
+      checkBody(notes, bodies, { modelFlags: [{ text: 'warehouse', reason: 'Where?' }] }),
+    );
+  const assertForAll = (check) =>
+    fc.assert(fc.property(arbitraryMemo, check), { seed: 1, numRuns: 60 });
+
+  it('has flags whose locations select their text', () => {
+    assertForAll(({ flags, sections }) => {
+      for (const { text, location } of flags.filter((flag) => flag.location)) {
+        expect(sections[location.sectionIndex].body.slice(location.start, location.end)).toBe(text);
+      }
+    });
+  });
+
+  it('is unchanged by an edit that changes nothing', () => {
+    assertForAll((memo) => {
+      expect(applyManualEdit(memo, memo, notes)).toEqual(memo);
+    });
+  });
+
+  it('has fewer flags after any flag is confirmed', () => {
+    assertForAll((memo) => {
+      for (const flag of memo.flags) {
+        expect(resolveFlag(memo, flag, { action: 'confirm' }, notes).flags.length).toBeLessThan(
+          memo.flags.length,
+        );
+      }
+    });
   });
 });

@@ -69,5 +69,8 @@ export function checkText(
   const content = { title: '', sections: [{ heading: '', body: text }] };
   const draft = createCleanDraft(content, notes, language, memo);
   const checked = repeatCorrections(flagMemo({ ...draft, flags: [] }, notes), notes);
-  return { text: checked.sections[0]?.body ?? '', flags: checked.flags };
+  return {
+    text: checked.sections[0]?.body ?? '',
+    flags: checked.flags.filter(({ location }) => location),
+  };
 }

@@ -74,7 +74,10 @@ export function splitClauses(
   return ranges.map(({ start, end, keywords }, index) => ({
     ...slice(start, end),
     keywords,
-    cues: findSpansIn(cues, start, end),
+    // The month "May" is not a hedge.
+    cues: findSpansIn(cues, start, end).filter(
+      (cue) => cue.kind !== 'hedge' || !findSpanAt(figures, cue.start),
+    ),
     terminator: slice(end, ranges[index + 1]?.start ?? sentence.end).text,
   }));
 }
@@ -120,6 +123,12 @@ export function getSubject(clause: Clause): Keyword[] {
   return clause.keywords.filter(
     ({ start }) => !modifiers.some((cue) => cue.start <= start && start < cue.end),
   );
+}
+
+/** Whether a line only qualifies other lines: "not decided", "all figures unaudited". */
+export function isBareModifier(line: NoteLine, analysis: NotesAnalysis): boolean {
+  const hasSubject = getLineClauses(line, analysis).some((clause) => getSubject(clause).length > 0);
+  return !hasSubject && line.figures.length === 0 && !line.isCoachQuestion;
 }
 
 export function getStems(keywords: readonly Keyword[]): string[] {

@@ -8,6 +8,7 @@ describe('a figure that the notes contradict', () => {
     ['headcount 48\nnew office works well\nheadcount is 52', 'Headcount is 48.', '48', '52'],
     ['launch on 14 March\nlaunch 21 March', 'The launch is on 21 March.', '21 March', '14 March'],
     ['Tom says churn is 3%, Ana says churn is 5%', 'Churn is 3%.', '3%', '5%'],
+    ['headcount 120 (or 125?)', 'Headcount is 120.', '120', '125'],
     ['cost is 40k or 45k', 'The cost is 40k.', '40k', '45k'],
   ])('is flagged in %j', (notes, body, figure, otherFigure) => {
     expect(listFlags(checkBody(notes, body))).toEqual([

@@ -68,9 +68,14 @@ function isStandaloneValue({ figure, clause, line }: FigureOrigin): boolean {
 }
 
 /** The other figure of "40k or 45k". */
-function findOtherCandidate({ figure, clause }: FigureOrigin): Figure | undefined {
-  const cue = findCue(clause, 'alternative');
-  const pair = clause.figures.filter(
+function findOtherCandidate(
+  { figure, line }: FigureOrigin,
+  analysis: NotesAnalysis,
+): Figure | undefined {
+  const [cue] = getLineClauses(line, analysis).flatMap(
+    (clause) => findCue(clause, 'alternative') ?? [],
+  );
+  const pair = line.figures.filter(
     (other) => cue && (isDirectlyBefore(other, cue) || isDirectlyBefore(cue, other)),
   );
   return pair.includes(figure) ? pair.find((other) => isAlternative(figure, other)) : undefined;
@@ -81,7 +86,7 @@ export function findContradiction(
   origin: FigureOrigin,
   analysis: NotesAnalysis,
 ): Figure | undefined {
-  const candidate = findOtherCandidate(origin);
+  const candidate = findOtherCandidate(origin, analysis);
   if (candidate) return candidate;
   const isCheckable = origin.line.importance >= MIN_IMPORTANCE && isStandaloneValue(origin);
   if (!isCheckable || isCorrection(origin, analysis)) return undefined;

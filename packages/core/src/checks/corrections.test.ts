@@ -27,6 +27,13 @@ describe('a figure that the notes correct', () => {
     ],
     ['en', 'we hired 12 people sorry 14 people this year', 'We hired 12 people.', '12', '14'],
     ['en', 'capex is $900k. Make that $950k.', 'Capex is $900k.', '$900k', '$950k'],
+    [
+      'en',
+      'quick recap revenue was 4.2M hiring went fine oh revenue was actually 4.4M',
+      'Revenue was 4.2M.',
+      '4.2M',
+      '4.4M',
+    ],
     ['en', 'churn is 4%, not 3%', 'Churn is 3%.', '3%', '4%'],
     [
       'en',
@@ -76,6 +83,8 @@ describe('a figure that the notes correct', () => {
     ['revenue 4.2M\ncosts flat\nrevenue 4.4M (corrected)', 'Revenue was 4.4M.'],
     ['rev 4.2M\nrev actually 4.4M', 'Revenue was 4.4M, corrected from 4.2M.'],
     ['rev 4.2M vs plan 4.6M\nrev actually 4.4M', 'The plan was 4.6M.'],
+    ['we have 3 sites\nactually 12 people left', 'We have 3 sites.'],
+    ['revenue 4.2M\nservices revenue 1.1M\nrevenue actually 4.4M', 'Services revenue was 1.1M.'],
     ['rev 4.2M\ncosts actually 3.1M', 'Revenue was 4.2M.'],
     ['Q2 revenue 3.9M\nQ3 revenue actually 4.4M', 'Q2 revenue was 3.9M.'],
     ['revenue target 4.6M\nrevenue actually 4.4M', 'The revenue target was 4.6M.'],

@@ -3,8 +3,9 @@ import type { NoteLine, NotesAnalysis } from '../notes';
 import { isAmount } from '../notes/noteLine';
 import { findCue, getLineClauses, getStems, getSubject, isDirectlyBefore } from './clauses';
 import { memoizeByAnalysis } from './memoize';
-import { getCoverage } from './overlap';
+import { getCoverage, getSimilarity } from './overlap';
 import { getLineOrigins, type FigureOrigin } from './readMemo';
+import { findLinesWithStem } from './sources';
 
 /** In characters: a correction cue further from a figure belongs to something else. */
 const MAX_CUE_DISTANCE = 30;
@@ -74,12 +75,42 @@ export function isCorrection(origin: FigureOrigin, analysis: NotesAnalysis): boo
   );
 }
 
-function hasSameSubject(origin: FigureOrigin, other: FigureOrigin): boolean {
-  const [subject, otherSubject] = [getFigureSubject(origin), getFigureSubject(other)];
-  return (
+/** Whether a figure before `correction` has exactly its subject. */
+function hasExactTarget(correction: FigureOrigin, analysis: NotesAnalysis): boolean {
+  const subject = getFigureSubject(correction);
+  return findLinesWithStem(subject[0] ?? '', analysis)
+    .filter(({ index }) => index <= correction.line.index)
+    .flatMap((line) => getLineOrigins(line, analysis))
+    .some(
+      (other) =>
+        other.figure.start < correction.figure.start &&
+        areComparable(other, correction) &&
+        getSimilarity(getFigureSubject(other), subject) === 1,
+    );
+}
+
+function hasSameSubject(
+  origin: FigureOrigin,
+  correction: FigureOrigin,
+  analysis: NotesAnalysis,
+): boolean {
+  const [subject, otherSubject] = [getFigureSubject(origin), getFigureSubject(correction)];
+  if (getSimilarity(subject, otherSubject) === 1) return true;
+  const isShortened =
     Math.abs(subject.length - otherSubject.length) <= MAX_EXTRA_STEM_COUNT &&
-    (getCoverage(otherSubject, subject) === 1 || getCoverage(subject, otherSubject) === 1)
-  );
+    (getCoverage(otherSubject, subject) === 1 || getCoverage(subject, otherSubject) === 1);
+  // Dictation runs topics together, so only the last word before each figure is reliable.
+  const endsInSameMetric =
+    [origin, correction].every(({ figure, clause }) => {
+      const lastKeyword = getSubject(clause).findLast(({ start }) => start < figure.start);
+      return clause.cues.some(
+        ({ kind, start }) => kind === 'metric' && start === lastKeyword?.start,
+      );
+    }) &&
+    getSimilarity(subject.slice(-1), otherSubject.slice(-1)) === 1 &&
+    (origin.line === correction.line || !correction.line.startsParagraph);
+  // "revenue actually 4.4M" corrects "revenue 4.2M" and then not "services revenue 1.1M".
+  return (isShortened || endsInSameMetric) && !hasExactTarget(correction, analysis);
 }
 
 /** "sorry, 14 people" names no new subject, so it corrects the nearest figure before it. */
@@ -89,7 +120,12 @@ function isAfterthought(origin: FigureOrigin, { figure, clause, line }: FigureOr
     origin.figure.start < start && start < figure.start;
   const keywords = getSubject(clause);
   const unitStem = keywords.find(({ start }) => start > figure.start)?.stem;
+  const hasSameUnit =
+    unitStem === undefined ||
+    getStems(origin.clause.keywords).includes(unitStem) ||
+    /\D/.test(figure.text);
   return (
+    hasSameUnit &&
     keywords.filter(isBetween).every(({ stem }) => stem === unitStem) &&
     ![...origin.line.figures, ...line.figures].some(
       (other) => isBetween(other) && isAlternative(other, figure),
@@ -97,11 +133,15 @@ function isAfterthought(origin: FigureOrigin, { figure, clause, line }: FigureOr
   );
 }
 
-function isCorrectedBy(origin: FigureOrigin, other: FigureOrigin): boolean {
+function isCorrectedBy(
+  origin: FigureOrigin,
+  other: FigureOrigin,
+  analysis: NotesAnalysis,
+): boolean {
   if (other.figure.start < origin.figure.start || !areComparable(origin, other)) return false;
   const [periodKeys, otherPeriodKeys] = [getPeriodKeys(origin), getPeriodKeys(other)];
   if (periodKeys && otherPeriodKeys && periodKeys !== otherPeriodKeys) return false;
-  return hasSameSubject(origin, other) || isAfterthought(origin, other);
+  return hasSameSubject(origin, other, analysis) || isAfterthought(origin, other);
 }
 
 const getCorrections = memoizeByAnalysis((analysis) =>
@@ -115,7 +155,8 @@ const getCorrections = memoizeByAnalysis((analysis) =>
 export function findCorrection(origin: FigureOrigin, analysis: NotesAnalysis): Figure | undefined {
   if (isReplaced(origin))
     return origin.line.figures.find((other) => isAlternative(origin.figure, other));
-  return getCorrections(analysis).findLast((other) => isCorrectedBy(origin, other))?.figure;
+  return getCorrections(analysis).findLast((other) => isCorrectedBy(origin, other, analysis))
+    ?.figure;
 }
 
 export function isCorrected(figure: Figure, line: NoteLine, analysis: NotesAnalysis): boolean {

@@ -8,6 +8,14 @@ describe('a qualifier on a figure', () => {
     ['en', 'Cash is 11.8M. Unaudited.', 'Cash is about 11.8M, above plan.', 'Unaudited'],
     ['en', 'cash 11.8M, unaudited', 'Audited cash is 11.8M.', 'unaudited'],
     ['en', 'deal worth 380k, subject to legal review', 'The deal is worth 380k.', 'subject to'],
+    ['en', 'cash 11.8M, up from 9M, unaudited', 'Cash is 11.8M.', 'unaudited'],
+    [
+      'en',
+      'cash 11.8M unaudited\nrev 4.2M',
+      'Cash is 11.8M, and unaudited revenue is 4.2M.',
+      'unaudited',
+    ],
+    ['en', 'if approved, Raj signs by 1 October', 'Raj signs by 1 October.', 'if approved'],
     ['en', 'estimated repair cost 90k', 'The repair costs 90k.', 'estimated'],
     ['en', 'at least 400 orders affected', '400 orders were affected.', 'at least'],
     ['no', 'margin 12 %, urevidert', 'Marginen er 12 %.', 'urevidert'],
@@ -22,6 +30,14 @@ describe('a qualifier on a figure', () => {
   ])('is flagged when lost in %s: %j', (language, notes, body, qualifier) => {
     const { flags } = checkBody(notes, body, { language });
     expect(flags.map(({ reason }) => reason)).toEqual([FLAG_REASONS.lostQualifier(qualifier)]);
+  });
+
+  it('is flagged once when it covers all figures', () => {
+    const memo = checkBody(
+      'rev 4.2M\ncash 11.8M\nall figures unaudited',
+      'Revenue was 4.2M. Cash is 11.8M.',
+    );
+    expect(listFlags(memo)).toEqual([['all figures unaudited', FLAG_REASONS.omittedCaveat]]);
   });
 
   it('is flagged when a translation loses it', () => {

@@ -1,11 +1,13 @@
-import { FIGURE_REASONS, type Figure, type FigureResult } from '../figures';
-import type { CueKind, NotesAnalysis } from '../notes';
+import { FIGURE_REASONS, type FigureResult } from '../figures';
+import type { CueKind, NoteLine, NotesAnalysis } from '../notes';
 import { isAmount } from '../notes/noteLine';
+import { findSpanAt, findSpansIn } from '../notes/spans';
 import type { Flag } from '../records';
 import {
   findCue,
   getLineClauses,
   getSubject,
+  isBareModifier,
   isDirectlyBefore,
   type Cue,
   type NoteClause,
@@ -15,7 +17,9 @@ import { findCorrection } from './corrections';
 import {
   createFlag,
   findFigureOrigins,
+  getSentenceClauses,
   hasAnyCue,
+  statesFigureIn,
   type FigureOrigin,
   type MemoSentence,
 } from './readMemo';
@@ -47,7 +51,11 @@ function getAttachedCues({ figure, clause, line }: FigureOrigin, analysis: Notes
   if (!isAmount(figure) && clause.figures.some(isAmount)) return [];
   const clauses = getLineClauses(line, analysis);
   const index = clauses.indexOf(clause);
-  const modifiers = [index === 1 ? clauses[0] : undefined, clauses[index + 1]].flatMap((other) =>
+  // In "11.8M, up from 9M, unaudited", the comparison does not separate the two.
+  const nextClause = clauses
+    .slice(index + 1)
+    .find((other) => other.figures.length === 0 || getSubject(other).length > 0);
+  const modifiers = [index === 1 ? clauses[0] : undefined, nextClause].flatMap((other) =>
     other && isModifierClause(other) ? other.cues : [],
   );
   const isNear = ({ start, end }: Cue) =>
@@ -65,42 +73,63 @@ function isQuestioned({ figure, clause, line }: FigureOrigin, analysis: NotesAna
   return !isRealQuestion && figure === clause.figures.at(-1);
 }
 
-function findLostQualifier(
-  cues: readonly Cue[],
-  { figure }: FigureOrigin,
-  memoCues: ReadonlySet<CueKind>,
-): Cue | undefined {
-  const isSoftened = hasAnyCue(memoCues, SOFTENING_CUES);
-  return cues.find((cue) => {
-    const { kind } = cue;
-    if (kind === 'caveat') return !memoCues.has('caveat');
-    if (kind === 'qualifier') return !isSoftened;
-
-    return (
-      kind === 'approximation' && isAmount(figure) && isDirectlyBefore(cue, figure) && !isSoftened
-    );
-  });
+interface FigureComparison {
+  result: FigureResult;
+  origin: FigureOrigin;
+  sentence: MemoSentence;
+  memoCues: ReadonlySet<CueKind>;
+  analysis: NotesAnalysis;
 }
 
-function findOriginReason(
-  origin: FigureOrigin,
-  sentence: MemoSentence,
-  memoCues: ReadonlySet<CueKind>,
-  analysis: NotesAnalysis,
-): string | undefined {
-  const isOmitted = ({ start }: Figure) =>
-    !sentence.figures.some(({ sources }) => sources.some((source) => source.start === start));
-  const correction = findCorrection(origin, analysis);
-  if (correction && isOmitted(correction)) return FLAG_REASONS.corrected(correction.text);
-  const contradiction = findContradiction(origin, analysis);
-  if (contradiction && isOmitted(contradiction))
-    return FLAG_REASONS.contradicted(contradiction.text);
+/** True for 11.8M in "Cash is 11.8M, and unaudited revenue is 4.2M". */
+function isCaveatElsewhere({ result, sentence, analysis }: FigureComparison): boolean {
+  const spans = sentence.figures.map(({ span }) => span);
+  const caveatedSpans = getSentenceClauses(sentence, analysis)
+    .filter((clause) => findCue(clause, 'caveat'))
+    .map(({ start, end }) => findSpansIn(spans, start, end));
+  return (
+    caveatedSpans.length > 0 &&
+    caveatedSpans.every((group) => group.length > 0 && !group.includes(result.span))
+  );
+}
 
-  const cues = getAttachedCues(origin, analysis);
-  if (cues.some(({ kind }) => kind === 'unconfirmed')) return FLAG_REASONS.unconfirmed;
-  if (isQuestioned(origin, analysis)) return FLAG_REASONS.questioned;
-  const qualifier = findLostQualifier(cues, origin, memoCues);
-  return qualifier && FLAG_REASONS.lostQualifier(qualifier.text);
+function findQualifierReason(comparison: FigureComparison): string | undefined {
+  const { origin, memoCues, analysis } = comparison;
+  const isSoftened = hasAnyCue(memoCues, SOFTENING_CUES);
+  const lostCue = getAttachedCues(origin, analysis).find((cue) => {
+    if (cue.kind === 'caveat') return !memoCues.has('caveat') || isCaveatElsewhere(comparison);
+    const isApproximation =
+      cue.kind === 'approximation' &&
+      isAmount(origin.figure) &&
+      isDirectlyBefore(cue, origin.figure);
+    return (cue.kind === 'qualifier' || isApproximation) && !isSoftened;
+  });
+  return lostCue && FLAG_REASONS.lostQualifier(lostCue.text);
+}
+
+function findDoubtReason({
+  result,
+  origin,
+  sentence,
+  analysis,
+}: FigureComparison): string | undefined {
+  const correction = findCorrection(origin, analysis);
+  if (correction && !statesFigureIn(sentence, correction))
+    return FLAG_REASONS.corrected(correction.text);
+  // A coach answer is the author's latest word on a figure.
+  if (
+    result.sources.some(
+      ({ start }) => findSpanAt(analysis.lines, start)?.isCoachAnswer && start >= origin.line.end,
+    )
+  )
+    return undefined;
+
+  const contradiction = findContradiction(origin, analysis);
+  if (contradiction && !statesFigureIn(sentence, contradiction))
+    return FLAG_REASONS.contradicted(contradiction.text);
+  if (getAttachedCues(origin, analysis).some(({ kind }) => kind === 'unconfirmed'))
+    return FLAG_REASONS.unconfirmed;
+  return isQuestioned(origin, analysis) ? FLAG_REASONS.questioned : undefined;
 }
 
 /** `memoCues` are the cues of the sentence and of any text that qualifies it. */
@@ -109,19 +138,35 @@ export function findFigureFlags(
   memoCues: ReadonlySet<CueKind>,
   analysis: NotesAnalysis,
 ): Flag[] {
-  const usedReasons = new Set<string>();
-  const findReason = (result: FigureResult) => {
-    if (result.verdict !== 'found') return FIGURE_REASONS[result.verdict];
-    const reasons = findFigureOrigins(result, sentence, analysis).map((origin) =>
-      findOriginReason(origin, sentence, memoCues, analysis),
+  const flags: Flag[] = [];
+  for (const result of sentence.figures) {
+    if (result.verdict !== 'found') {
+      flags.push(createFlag(sentence, FIGURE_REASONS[result.verdict], result.span));
+      continue;
+    }
+    const [reason, ...otherReasons] = findFigureOrigins(result, sentence, analysis).map(
+      (origin) => {
+        const comparison = { result, origin, sentence, memoCues, analysis };
+        return findDoubtReason(comparison) ?? findQualifierReason(comparison);
+      },
     );
-    const [reason] = reasons;
-    if (!reason || reasons.includes(undefined) || usedReasons.has(reason)) return undefined;
-    usedReasons.add(reason);
-    return reason;
-  };
-  return sentence.figures.flatMap((result) => {
-    const reason = findReason(result);
-    return reason ? createFlag(sentence, reason, result.span) : [];
-  });
+    if (reason && otherReasons.every(Boolean) && !flags.some((flag) => flag.reason === reason)) {
+      flags.push(createFlag(sentence, reason, result.span));
+    }
+  }
+  return flags;
+}
+
+/** Flags a line such as "all figures unaudited" when the memo has figures and no caveat. */
+export function findOmittedCaveatFlags(
+  sentences: readonly MemoSentence[],
+  analysis: NotesAnalysis,
+): Flag[] {
+  const needsCaveat =
+    sentences.some(({ figures }) => figures.length > 0) &&
+    !sentences.some(({ cues }) => cues.has('caveat'));
+  const isGeneralCaveat = (line: NoteLine) =>
+    line.cues.has('caveat') && isBareModifier(line, analysis);
+  const line = needsCaveat ? analysis.lines.find(isGeneralCaveat) : undefined;
+  return line ? [{ text: line.content, reason: FLAG_REASONS.omittedCaveat }] : [];
 }

@@ -1,7 +1,7 @@
 import { analyzeNotes, type CueKind, type NotesAnalysis } from '../notes';
 import type { CheckedMemo, Flag } from '../records';
 import { countWords } from '../text';
-import { findFigureFlags } from './figureFlags';
+import { findFigureFlags, findOmittedCaveatFlags } from './figureFlags';
 import { findMeaningFlag } from './meaningFlags';
 import { locateModelFlags } from './modelFlags';
 import { createNameCheck } from './nameFlags';
@@ -22,7 +22,7 @@ function getQualifyingCues(sentence: MemoSentence, next?: MemoSentence): Readonl
 function findRuleFlags(draft: Draft, analysis: NotesAnalysis): Flag[] {
   const sentences = readMemo(draft, analysis);
   const findNameFlags = createNameCheck(draft, analysis);
-  return sentences.flatMap((sentence, index) => {
+  const sentenceFlags = sentences.flatMap((sentence, index) => {
     const isTitle = sentence.sectionIndex === null;
     // A title has no room for qualifiers, so those in the body count for it.
     const cues = isTitle
@@ -40,6 +40,7 @@ function findRuleFlags(draft: Draft, analysis: NotesAnalysis): Flag[] {
     if (sentenceFlag && !hasDoubtedFigure && !isDuplicate) flags.push(sentenceFlag);
     return flags.length > 0 ? flags : (findRemovedClaimFlag(sentence, draft, analysis) ?? []);
   });
+  return [...sentenceFlags, ...findOmittedCaveatFlags(sentences, analysis)];
 }
 
 /** Computes the open flags and the word count. The text is unchanged. */

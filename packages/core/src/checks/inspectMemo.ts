@@ -5,7 +5,7 @@ import { isAmount } from '../notes/noteLine';
 import type { CheckedMemo, TextLocation } from '../records';
 import { foldText } from '../text';
 import { isCorrected } from './corrections';
-import { getCoverage } from './overlap';
+import { getCoverage, MIN_RESTATED_COVERAGE } from './overlap';
 import { readMemo, type MemoSentence } from './readMemo';
 
 export interface LeftOutItem {
@@ -23,7 +23,7 @@ export interface MemoInspection {
 }
 
 const MIN_IMPORTANCE = { ask: 3, risk: 2.5, figure: 1.8 };
-const MIN_STATED_COVERAGE = 0.6;
+
 const ROLES_BY_KIND: Record<LeftOutItem['kind'] | 'action', SectionRole[]> = {
   ask: ['ask', 'recommendation', 'nextSteps'],
   risk: ['risk', 'context', 'ask'],
@@ -53,9 +53,9 @@ function hasMissingFigure(
 ): boolean {
   const isStated = (figure: Figure) =>
     sentences.some(
-      ({ figures, sources, stems }) =>
-        figures.some((result) => result.sources.some(({ start }) => start === figure.start)) &&
-        (sources.includes(line) || getCoverage(stems, [...line.keywords]) > 0),
+      (sentence) =>
+        statesFigureIn(sentence, figure) &&
+        (sentence.sources.includes(line) || getCoverage(sentence.stems, [...line.keywords]) > 0),
     );
   return line.figures
     .filter((figure) => isAmount(figure) || figure.kind === 'date')
@@ -75,7 +75,7 @@ function findLeftOut(
     sourceLines.has(line) ||
     bodySentences.some(
       ({ stems, sources, cues }) =>
-        getCoverage([...line.keywords], stems) >= MIN_STATED_COVERAGE ||
+        getCoverage([...line.keywords], stems) >= MIN_RESTATED_COVERAGE ||
         (isTranslation && sources.length === 0 && cues.has(kind)),
     );
 

@@ -17,7 +17,17 @@ describe('a negation', () => {
     ['pt', 'contrato não assinado', 'O contrato está assinado.'],
   ])('is flagged when lost in %s: %j', (language, notes, body) => {
     expect(listFlags(checkBody(notes, body, { language }))).toEqual([
-      [body, FLAG_REASONS.lostNegation(notes)],
+      [body, FLAG_REASONS.changedMeaning(notes)],
+    ]);
+  });
+
+  it('is flagged when a translation loses it beside a figure', () => {
+    const { flags } = checkBody(
+      'styret har ikke godkjent €250k, og det er et problem for oss',
+      'The board approved €250k.',
+    );
+    expect(flags.map(({ reason }) => reason)).toEqual([
+      FLAG_REASONS.changedMeaning('styret har ikke godkjent €250k'),
     ]);
   });
 
@@ -27,7 +37,7 @@ describe('a negation', () => {
       'No data was lost, and the backup was tested.',
     );
     expect(flags.map(({ reason }) => reason)).toEqual([
-      FLAG_REASONS.lostNegation('backup not tested'),
+      FLAG_REASONS.changedMeaning('backup not tested'),
     ]);
   });
 
@@ -87,11 +97,38 @@ describe('an open point', () => {
     expect(flags.map(({ reason }) => reason)).toEqual([FLAG_REASONS.unconfirmed]);
   });
 
-  it("is flagged when the memo drops the author's hedge", () => {
-    const { flags } = checkBody(
-      'a bad deploy probably caused the outage',
-      'A bad deploy caused the outage.',
-    );
-    expect(flags.map(({ reason }) => reason)).toEqual([FLAG_REASONS.lostQualifier('probably')]);
+  it('is flagged when the next line leaves it open', () => {
+    const { flags } = checkBody('reseller deal\nnot decided', 'We drop the reseller deal.');
+    expect(flags.map(({ reason }) => reason)).toEqual([FLAG_REASONS.stillOpen]);
+  });
+
+  it.each([
+    [
+      'drop the reseller deal?\nlong debate\ndecided to drop the reseller deal',
+      'We drop the reseller deal.',
+    ],
+    ['launch date TBC\nQ: When is the launch?\nA: 14 March', 'The launch date is 14 March.'],
+    ['launch 14 March TBC\nQ: When is the launch?\nA: 14 March', 'The launch is on 14 March.'],
+  ])('is not claimed once the notes settle it: %j', (settledNotes, body) => {
+    expect(checkBody(settledNotes, body).flags).toEqual([]);
+  });
+});
+
+describe("the author's hedge", () => {
+  it.each([
+    ['a bad deploy probably caused the outage', 'A bad deploy caused the outage.'],
+    ['freight costs could rise 7%', 'Freight costs will increase by 7%.'],
+    ['we may close the Leeds site', 'We will close the Leeds site.'],
+  ])('is flagged when lost: %j', (notes, body) => {
+    expect(listFlags(checkBody(notes, body))).toEqual([[body, FLAG_REASONS.changedMeaning(notes)]]);
+  });
+
+  it.each([
+    ['freight costs could rise 7%', 'There is a risk of a 7% rise in freight costs.'],
+    ['freight costs could rise, Tom is negotiating', 'Tom is negotiating freight costs.'],
+    ['the 3 May launch went well', 'The launch went well.'],
+    ['we could not ship the app', 'The app was not shipped.'],
+  ])('is not demanded for %j', (notes, body) => {
+    expect(checkBody(notes, body).flags).toEqual([]);
   });
 });

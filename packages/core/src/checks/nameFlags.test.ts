@@ -47,6 +47,10 @@ describe('a name that is not in the notes', () => {
     expect(checkBody(NOTES, body).flags).toEqual([]);
   });
 
+  it('is not claimed for an expanded acronym', () => {
+    expect(checkBody('MRR is up', 'Monthly Recurring Revenue is up.').flags).toEqual([]);
+  });
+
   it('is not claimed for German nouns', () => {
     const body = 'Frau Albers übernimmt die Klärung der Verzögerung mit der Bank.';
     expect(checkBody(GERMAN_NOTES, body, { language: 'de' }).flags).toEqual([]);

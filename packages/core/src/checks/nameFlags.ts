@@ -11,6 +11,9 @@ const CLAUSE_OPENING = /(?:^[^\p{L}]*|[:;.!?(“"«–—-]\s*)$/u;
 /** Around a word of a label in title case, such as "Key Concern:". */
 const LABEL_START = /^\P{L}*(?:\p{Lu}\p{L}* )+$/u;
 const LABEL_END = /^(?: \p{Lu}\p{L}*)*:/u;
+const CAPITALIZED_START = /^(?:\p{Lu}\p{Ll}+[ -]?)+/u;
+const CAPITALIZED_END = /(?:\p{Lu}\p{Ll}+[ -])+$/u;
+const MIN_ACRONYM_LENGTH = 3;
 /** In words: "Sarah owns", "Sarah is responsible". */
 const OWNER_CUE_REACH = 2;
 
@@ -59,6 +62,18 @@ function isInNotes(word: string, { languages, linesByKeyword }: NotesAnalysis): 
   );
 }
 
+/** Whether the word at the start of `rest` is part of, say, "Single Sign-On" for the notes' "SSO". */
+function expandsAcronym(before: string, rest: string, analysis: NotesAnalysis): boolean {
+  const run = `${CAPITALIZED_END.exec(before)?.[0] ?? ''}${CAPITALIZED_START.exec(rest)?.[0] ?? ''}`;
+  const initials = splitWords(run)
+    .map((word) => word.charAt(0))
+    .join('');
+  // The first word can be an article that starts the sentence.
+  return [initials, initials.slice(1)].some(
+    (acronym) => acronym.length >= MIN_ACRONYM_LENGTH && isInNotes(acronym, analysis),
+  );
+}
+
 /** Whether a capitalised word is a name, judged by the text `before` and `after` it. */
 function isUsedAsName(before: string, after: string, { languages }: NotesAnalysis): boolean {
   const { honorifics, companySuffixes, capitalizesNouns } = getNameRules(languages);
@@ -93,6 +108,7 @@ export function createNameCheck(
 
       const before = sentence.text.slice(0, index);
       const after = sentence.text.slice(index + text.length);
+      if (expandsAcronym(before, text + after, analysis)) continue;
       const previousName = names.at(-1);
       // A title can be in title case, so its capitals prove nothing.
       const isTitle = sentence.sectionIndex === null;

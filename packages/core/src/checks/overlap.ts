@@ -1,5 +1,8 @@
 import { MIN_STEM_LENGTH } from '../notes/keywords';
 
+/** A sentence restates a text when it holds this share of the text's stems. */
+export const MIN_RESTATED_COVERAGE = 0.6;
+
 /** Notes abbreviate, so "rev" matches "revenu". */
 function isSameStem(left: string, right: string): boolean {
   if (Math.min(left.length, right.length) < MIN_STEM_LENGTH) return left === right;

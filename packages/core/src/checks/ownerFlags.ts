@@ -11,7 +11,7 @@ import {
   type NoteClause,
 } from './clauses';
 import { isGivenName } from './nameFlags';
-import { getCoverage } from './overlap';
+import { getCoverage, MIN_RESTATED_COVERAGE } from './overlap';
 import { findQuote } from './passages';
 import { createFlag, getSentenceClauses, hasAnyCue, type MemoSentence } from './readMemo';
 import { FLAG_REASONS } from './reasons';
@@ -94,7 +94,7 @@ function findOtherOwnerFlag(sentence: MemoSentence, analysis: NotesAnalysis): Fl
 
 export function findOwnerFlag(sentence: MemoSentence, analysis: NotesAnalysis): Flag | undefined {
   // A sentence that is itself an action can use another verb.
-  const minCoverage = sentence.cues.has('action') ? MIN_ACTION_COVERAGE : 1;
+  const minCoverage = sentence.cues.has('action') ? MIN_ACTION_COVERAGE : MIN_RESTATED_COVERAGE;
   const restatesOwnerlessAction = (line: NoteLine) =>
     getLineClauses(line, analysis).some(
       (clause) =>

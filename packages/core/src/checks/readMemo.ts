@@ -85,6 +85,13 @@ export function findFigureOrigins(
   return line ? getLineOrigins(line, analysis).filter(({ figure }) => isSource(figure)) : [];
 }
 
+/** Whether `sentence` holds a figure that stands within `range` of the notes. */
+export function statesFigureIn(sentence: MemoSentence, range: TextSpan): boolean {
+  return sentence.figures.some(({ sources }) =>
+    sources.some(({ start }) => range.start <= start && start < range.end),
+  );
+}
+
 export function hasAnyCue(cues: ReadonlySet<CueKind>, kinds: readonly CueKind[]): boolean {
   return kinds.some((kind) => cues.has(kind));
 }

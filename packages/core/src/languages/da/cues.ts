@@ -7,7 +7,8 @@ export const cues: CueLexicon = {
     kunne må bør jeg vi du jer han hun de det dette denne disse sig mig os dem deres ikke ingen nej
     ja så også nu da når her der hvad hvem hvor hvordan hvorfor noget nogen nogle meget mere mest
     alle andre bare kun lidt op ud ind ned over under før hvis fortsat stadig endnu får fik fået
-    gennem uden næste ligger udgør udgjorde egentlig faktisk øh altså pr samt inden derfor`,
+    gennem uden næste ligger udgør udgjorde egentlig faktisk øh altså pr samt inden derfor tal
+    tallene`,
   spellings: `æ ø å øj heden heder _ud ejd æt æg æn æl æs æk æf æv øb øg _indt _afta skab eret_
     ede_`,
   inflectionSuffixes: 'en et er erne ene e s ens ets ede te ing ingen inger',
@@ -28,7 +29,7 @@ export const cues: CueLexicon = {
       uden_ejer uden_ansvarlig mangler_ansvarlig hvem_tager`,
     impersonalAction: 'der_skal_*es todo',
     obligation: 'skal',
-    qualifier: 'estim* anslå* skøn* forbehold forudsat forudsæt* betinget',
+    qualifier: 'estim* anslå* skøn* forbehold forudsat forudsæt* betinget hvis_godkendt',
     caveat: 'urevider* ikke_revider* foreløbig* ekskl eksklusiv* før_skat ikke_*_revider*',
     approximation: 'ca cirka omtrent omkring næsten op_til mindst højst maks mere_end mindre_end',
     negation: 'ikke ingen intet ingenting aldrig uden hverken ej',
@@ -39,12 +40,12 @@ export const cues: CueLexicon = {
     uncertainty: `ikke_bestemt ikke_besluttet ikke_afgjort ikke_afklaret ikke_bekræftet
       ingen_beslutning uafklare* usikker* usikre uklar* ukendt mistanke`,
     unconfirmed: 'tbc tbd ubekræftet skal_bekræftes skal_tjekkes dobbelttjek*',
-    hedge: 'måske muligvis sandsynligvis formentlig jeg_tror forhåbentlig',
+    hedge: 'måske muligvis sandsynligvis formentlig jeg_tror forhåbentlig kan_blive kan_komme_til',
     tentative: `kan kunne bør ville hvorvidt om_vi hvis såfremt mulig* overvej* vurder* foresl*
       antag* tror synes virker håber åben åbent spørgsmål* udestår`,
     projection: 'vent* forvent* plan* mål* prognose* over under',
     correction: `egentlig faktisk rettelse rettet_til korriger* jeg_mener undskyld nej_vent
-      skal_være ændret_til flyttet_til udskudt_til justeret_til`,
+      skal_være ændret_til flyttet_til udskudt_til justeret_til er_nu`,
     replacement: 'ikke i_stedet_for',
     alternative: 'eller',
     attribution: 'siger sagde mener',

@@ -8,7 +8,7 @@ export const cues: CueLexicon = {
     sie es ihr uns sich man dies diese dieser dieses nicht kein keine nein ja so auch noch nur schon
     sehr jetzt dann da hier wer was wann wo wie warum wenn ob alle mehr unter pro beträgt betrug
     betragen liegt lag liegen beläuft belief derzeit eigentlich tatsächlich äh ähm halt also fuer
-    ueber gibt`,
+    ueber gibt zahlen`,
   spellings: 'ä ö ü ß sch ung_ ungen_ keit _zu tz cht ck',
   inflectionSuffixes: 'en er es e s n t et te ten em ern ung ungen',
   phrases: {
@@ -30,7 +30,7 @@ export const cues: CueLexicon = {
       niemand_zuständig kein_verantwortlich* ohne_verantwortlich* wer_übernimmt wer_kümmert`,
     impersonalAction: 'muss_*_werden müssen_*_werden muss_noch_*_werden man_muss todo',
     obligation: 'muss müssen',
-    qualifier: 'geschätzt* schätzung* vorbehalt* vorausgesetzt',
+    qualifier: 'geschätzt* schätzung* vorbehalt* vorausgesetzt falls_genehmigt',
     caveat: `ungeprüft* untestiert* nicht_testiert nicht_geprüft vorläufig* unverbindlich* zzgl
       zuzüglich exkl vor_steuern nicht_*_geprüft`,
     approximation: `ca circa etwa rund ungefähr knapp fast bis_zu mindestens höchstens maximal
@@ -44,13 +44,13 @@ export const cues: CueLexicon = {
       unentschieden ungeklärt unklar* unsicher* unbekannt verdacht`,
     unconfirmed: 'tbc tbd unbestätigt* noch_zu_bestätigen noch_zu_prüfen',
     hedge: `vielleicht eventuell evtl möglicherweise vermutlich wahrscheinlich ich_glaube womöglich
-      anscheinend hoffentlich`,
+      anscheinend hoffentlich könnte* dürfte*`,
     tentative: `kann können könnte* soll* dürfte* würde* ob falls wenn sofern voraussichtlich
       möglich* erwäg* prüf* geprüft vorschlag* annahme* glaub* schein* hoff* offen frage* aussteh*
       steht_*_aus`,
     projection: 'erwart* plan* geplant ziel* prognos* über unter',
     correction: `eigentlich tatsächlich korrektur korrigiert berichtig* ich_meine sorry nein_doch
-      richtig_ist geändert_auf verschoben_auf`,
+      richtig_ist geändert_auf verschoben_auf ist_jetzt`,
     replacement: 'nicht statt anstatt anstelle_von',
     alternative: 'oder',
     attribution: 'sagt sagte meint',

@@ -9,7 +9,7 @@ export const cues: CueLexicon = {
     all any some each both more most other such up down out over about after before while whether
     via vs versus against s t re ll ve d m get got stands stood stand totals totalled totaled
     amounts amounted reached came currently remains remain actually really um uh yeah okay ok well
-    like oh mm hmm yes sorry`,
+    like oh mm hmm yes sorry figures numbers`,
   spellings: '_th _wh ly_ ght ould ed_ ship',
   inflectionSuffixes: 's es ed ing e y ies ied ly al als ment ments ion ions',
   phrases: {
@@ -43,7 +43,7 @@ export const cues: CueLexicon = {
       must_be_sent must_be_told must_be_paid needs_to_be_sent needs_to_be_done todo`,
     obligation: 'need_to must have_to',
     qualifier: `estimate estimated estimates subject_to conditional* contingent provided_that
-      indicative`,
+      indicative if_approved`,
     caveat: `unaudited not_audited not_yet_audited pre_audit before_audit preliminar* prelim
       provisional* pro_forma non_binding excluding excl before_tax pre_tax not_*_audited
       not_*_*_audited pending_audit subject_to_audit to_be_audited`,
@@ -64,7 +64,8 @@ export const cues: CueLexicon = {
       still_open remains_open suspected rumour* rumor*`,
     unconfirmed: `tbc tbd tba to_be_confirmed to_be_determined to_be_verified unconfirmed unverified
       double_check needs_checking iirc`,
-    hedge: 'maybe perhaps possibly probably i_think i_guess hopefully apparently presumably seems',
+    hedge: `maybe perhaps possibly probably i_think i_guess hopefully apparently presumably seems
+      might could may`,
     tentative: `may might could would should whether if unless likel* unlikely possib* potential*
       probab* consider* propos* suggest* appear* seem* think* thought believ* guess* hope* suspect*
       tentative* pending await* open question* review* evaluat* option* depend* reportedly
@@ -72,7 +73,7 @@ export const cues: CueLexicon = {
     projection: 'expect* plan* target* aim* forecast* project* assum* once some over under up_to',
     correction: `actually correction corrected scratch_that i_mean i_meant sorry make_that
       should_read should_be no_wait revised_to restated updated_to changed_to moved_to pushed_to
-      slipped_to slips_to turns_out`,
+      slipped_to slips_to turns_out wait_no is_now update_*_now`,
     replacement: 'not instead_of rather_than',
     alternative: 'or',
     attribution: 'says said reports thinks',
@@ -104,7 +105,8 @@ export const cues: CueLexicon = {
       technology security support compliance procurement audit human resources customer success
       annual general meeting option phase plan series project program programme quarter year united
       states kingdom european union europe english internet nobody someone everyone american british
-      french dutch spanish swiss swedish danish norwegian nordic irish polish chinese italian`,
+      french dutch spanish swiss swedish danish norwegian nordic irish polish chinese italian
+      steering risk investment investors shareholders`,
     capitalizesNouns: false,
   },
   register: {

@@ -7,7 +7,7 @@ export const cues: CueLexicon = {
     tiene tienen tenemos debe deben puede pueden podría yo nosotros él ella ellos se nos le les lo
     me este esta estos estas esto eso ese no sí más muy también ya aún todavía si como cuando donde
     qué quién todo todos antes después frente asciende ascendió alcanzó sitúa situó actualmente
-    realidad eh pues bueno vale día`,
+    realidad eh pues bueno vale día cifras`,
   spellings: 'ñ ción ciones ¿ á í ó é ú dad_ miento ue ado_ ados_',
   inflectionSuffixes: 's es a o as os e ar er ir ado ada ados adas ido ida an en ara cion ciones',
   phrases: {
@@ -27,7 +27,7 @@ export const cues: CueLexicon = {
       nadie_se_encarga quién_se_encarga`,
     impersonalAction: 'hay_que habrá_que',
     obligation: 'por_hacer',
-    qualifier: 'estim* sujeto_a sujeta_a sujeto_al condicionad* siempre_que',
+    qualifier: 'estim* sujeto_a sujeta_a sujeto_al condicionad* siempre_que si_se_aprueba',
     caveat: `sin_auditar no_auditad* provisional* preliminar* sin_iva antes_de_impuestos
       no_*_auditad* no_*_*_auditad*`,
     approximation: `aprox aproximad* unos unas cerca_de alrededor_de en_torno_a casi al_menos
@@ -40,12 +40,12 @@ export const cues: CueLexicon = {
       no_está_claro inciert* desconoc* sospech*`,
     unconfirmed: `tbc tbd por_confirmar a_confirmar sin_confirmar pendiente_de_confirma*
       por_verificar`,
-    hedge: 'quizá quizás tal_vez a_lo_mejor posiblemente probablemente creo_que parece_que',
+    hedge: 'quizá quizás tal_vez a_lo_mejor posiblemente probablemente creo_que parece_que podría*',
     tentative: `puede* podría* debería* sería* si posib* estudi* evalu* propon* propuesta* supon*
       cree* creo parece* pendiente* abiert* cuestión queda*`,
     projection: 'prev* esper* plan* objetivo* hasta',
     correction: `en_realidad realmente corrección corregid* corrijo rectific* quiero_decir perdón
-      mejor_dicho aplazad*_al cambiad*_a revisad*_a`,
+      mejor_dicho aplazad*_al cambiad*_a revisad*_a ahora_es`,
     replacement: 'no en_vez_de en_lugar_de',
     alternative: 'o',
     attribution: 'dice dijo',

@@ -7,7 +7,7 @@ export const cues: CueLexicon = {
     doivent peut peuvent pourrait faut je j nous vous il elle ils elles on se s ce c cet cette ces
     cela ça ne n pas non oui plus très aussi encore déjà donc alors si y tout tous toutes où quand
     comment pourquoi quoi dont après avant contre élève établit atteint actuellement euh ben voilà
-    bon soit ici lors`,
+    bon soit ici lors chiffres`,
   spellings: 'é è ê ç à eau aux_ eur_ eurs_ ée ais oi ement_',
   inflectionSuffixes: 's e es er ee ees ent ons ez ement ements ion ions era',
   phrases: {
@@ -27,7 +27,7 @@ export const cues: CueLexicon = {
       sans_responsable qui_s_en_occupe qui_s_en_charge`,
     impersonalAction: 'il_faut_*er il_faudra_*er todo',
     obligation: 'à_faire',
-    qualifier: 'estim* sous_réserve à_condition indicatif',
+    qualifier: 'estim* sous_réserve à_condition indicatif si_approuvé',
     caveat: `non_audit* pas_audit* provisoire* préliminaire* hors_taxe* ht avant_impôt* pas_*_audit*
       pas_*_*_audit*`,
     approximation: `environ près_de presque autour_de à_peu_près au_moins au_plus plus_de moins_de
@@ -40,12 +40,13 @@ export const cues: CueLexicon = {
     uncertainty: `pas_décidé* pas_encore_décidé* non_décidé* pas_tranché* pas_confirmé*
       aucune_décision pas_sûr incertain* indécis* inconnu* en_suspens soupçon*`,
     unconfirmed: 'tbc tbd à_confirmer à_vérifier non_confirmé*',
-    hedge: 'peut_être probablement éventuellement je_pense je_crois sans_doute apparemment',
+    hedge: `peut_être probablement éventuellement je_pense je_crois sans_doute apparemment
+      pourrai*`,
     tentative: `peut peuvent pourrai* devrai* serai* aurai* si possib* envisag* étudi* propos*
       hypoth* pens* sembl* espér* ouvert* question* reste restent`,
     projection: 'prév* attendu* objectif* vise*',
     correction: `en_fait en_réalité correction corrigé* rectifi* je_veux_dire pardon plutôt
-      reporté_au reportée_au décalé_au révisé_à`,
+      reporté_au reportée_au décalé_au révisé_à est_maintenant`,
     replacement: 'pas non au_lieu_de au_lieu_du',
     alternative: 'ou',
     attribution: 'dit annonce',

@@ -7,7 +7,7 @@ export const cues: CueLexicon = {
     devono può possono potrebbe io noi lui lei loro si ci ne mi questo questa questi quello ciò non
     no sì più molto anche già ancora se come quando dove cosa chi cui tutto tutti prima dopo contro
     entro senza suo sua pari ammonta ammontano attesta attualmente realtà ehm cioè allora quindi
-    viene`,
+    viene cifre`,
   spellings: 'zion à è ò ù gli cch zz tà_ tto_ ato_ ati_ nti_ ggi',
   inflectionSuffixes: 'a e i o are ere ire ato ata ati ate ito ita ano ono era zione zioni',
   phrases: {
@@ -27,7 +27,8 @@ export const cues: CueLexicon = {
       nessuno_se_ne_occupa chi_se_ne_occupa`,
     impersonalAction: 'bisogna_*re occorre_*re todo',
     obligation: 'da_fare',
-    qualifier: 'stim* con_riserva soggetto_a soggetta_a subordinat* a_condizione salvo',
+    qualifier: `stim* con_riserva soggetto_a soggetta_a subordinat* a_condizione salvo
+      se_approvato`,
     caveat: `non_revisionat* non_certificat* non_verificat* provvisori* preliminar* iva_esclusa
       ante_imposte non_*_revisionat* non_*_certificat* non_audit*`,
     approximation: 'circa quasi intorno_a all_incirca almeno al_massimo più_di meno_di',
@@ -38,12 +39,12 @@ export const cues: CueLexicon = {
     uncertainty: `non_deciso non_ancora_deciso non_è_deciso da_decidere nessuna_decisione
       non_confermat* incert* sconosciut* in_sospeso sospett*`,
     unconfirmed: 'tbc tbd da_confermare da_verificare',
-    hedge: 'forse magari probabilmente penso_che credo_che',
+    hedge: 'forse magari probabilmente penso_che credo_che potrebbe*',
     tentative: `può possono potrebbe* dovrebbe* sarebbe* se possibil* valut* propo* ipote* pens*
       sembr* sper* apert* question* resta*`,
     projection: 'prev* attes* pian* obiettiv* oltre fino_a',
     correction: `in_realtà anzi correzione corretto_a rettific* volevo_dire scusa scusate
-      spostat*_al rinviat*_al rivist*_a`,
+      spostat*_al rinviat*_al rivist*_a ora_è`,
     replacement: 'non invece_di anziché',
     alternative: 'o oppure',
     attribution: 'dice sostiene',

@@ -7,7 +7,7 @@ export const cues: CueLexicon = {
     werd zal zullen zou kan kunnen moet moeten ik we wij je jij hij zij ze er zich dit deze niet
     geen nee ja zo ook nog al nu toen hier daar wie wat wanneer waar hoe waarom alle meer veel zeer
     na tegen onder zonder bedraagt bedroeg bedragen ligt staat momenteel eigenlijk eh uhm nou dus
-    wel gaat`,
+    wel gaat cijfers`,
   spellings: 'ij aa oe ui sch heid cht uw _ge',
   inflectionSuffixes: 'en e s t d de den te ten er ing ingen',
   phrases: {
@@ -28,7 +28,7 @@ export const cues: CueLexicon = {
       geen_verantwoordelijke niemand_is_verantwoordelijk wie_pakt`,
     impersonalAction: 'moet_worden moeten_worden moet_*_worden moet_nog_*_worden todo',
     obligation: 'moet moeten',
-    qualifier: 'geschat* schatting* voorbehoud mits op_voorwaarde indicatie*',
+    qualifier: 'geschat* schatting* voorbehoud mits op_voorwaarde indicatie* indien_goedgekeurd',
     caveat: `ongecontroleerd* niet_gecontroleerd* niet_geaudit* voorlopig* excl exclusief
       voor_belasting* niet_*_gecontroleerd* ongeaudit*`,
     approximation: `ca circa ongeveer zo_n rond bijna ruim minstens minimaal maximaal meer_dan
@@ -41,12 +41,12 @@ export const cues: CueLexicon = {
     uncertainty: `niet_besloten niet_beslist niet_bevestigd geen_besluit nog_open onbeslist
       onduidelijk* onzeker* onbekend`,
     unconfirmed: 'tbc tbd ntb onbevestigd* nog_te_bevestigen nog_checken',
-    hedge: 'misschien wellicht waarschijnlijk vermoedelijk ik_denk hopelijk blijkbaar',
+    hedge: 'misschien wellicht waarschijnlijk vermoedelijk ik_denk hopelijk blijkbaar zou_kunnen',
     tentative: `kan kunnen zou zouden of als indien mogelijk* overwe* onderzo* voorstel* aanname*
       denk* lijkt hoop* hopen open vraag nog_te`,
     projection: 'verwacht* plan* gepland doel* prognose* tot',
     correction: `eigenlijk correctie gecorrigeerd ik_bedoel sorry nee_wacht moet_zijn gewijzigd_naar
-      verplaatst_naar verschoven_naar bijgesteld`,
+      verplaatst_naar verschoven_naar bijgesteld is_nu`,
     replacement: 'niet in_plaats_van ipv',
     alternative: 'of',
     attribution: 'zegt zei',

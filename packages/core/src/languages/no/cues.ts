@@ -7,7 +7,7 @@ export const cues: CueLexicon = {
     bør jeg vi du dere han hun de det dette denne disse seg meg oss dem deres ikke ingen nei ja så
     også nå da når her der hva hvem hvor hvordan hvorfor noe noen mye mer mest alle andre bare litt
     opp ut inn ned over under før hvis fortsatt ennå får fikk fått gjennom uten neste ligger utgjør
-    utgjorde egentlig faktisk eh ehm liksom altså per samt innen derfor`,
+    utgjorde egentlig faktisk eh ehm liksom altså per samt innen derfor tall tallene`,
   spellings: `æ ø å sjon øy kj gj het_ heten heter _opp _utg _utv _uts _innt _avt sje skap tt_ øke
     ert_ _tj nn_`,
   inflectionSuffixes: 'en et er ene e a s ens ets te ing ingen inger',
@@ -29,7 +29,8 @@ export const cues: CueLexicon = {
       uten_ansvarlig mangler_ansvarlig hvem_tar`,
     impersonalAction: 'må_*es todo',
     obligation: 'må',
-    qualifier: 'estim* anslag* anslått anslås forbehold forutsatt forutsetter betinget',
+    qualifier: `estim* anslag* anslått anslås forbehold forutsatt forutsetter betinget
+      hvis_godkjent`,
     caveat: 'urevider* ikke_revider* foreløpig* ekskl eksklusiv* eks_mva før_skatt ikke_*_revider*',
     approximation: `ca cirka omtrent rundt om_lag nesten opptil inntil minst maks mer_enn
       mindre_enn`,
@@ -41,12 +42,13 @@ export const cues: CueLexicon = {
     uncertainty: `ikke_bestemt ikke_besluttet ikke_avgjort ikke_avklart ikke_vedtatt ikke_bekreftet
       ingen_beslutning uavklart* usikker* usikre uklar* ukjent mistanke`,
     unconfirmed: 'tbc tbd ubekreftet må_bekreftes må_sjekkes dobbeltsjekk*',
-    hedge: 'kanskje muligens trolig sannsynligvis jeg_tror antakelig forhåpentligvis',
+    hedge: `kanskje muligens trolig sannsynligvis jeg_tror antakelig forhåpentligvis kan_bli
+      kan_komme_til`,
     tentative: `kan kunne bør ville hvorvidt om_vi hvis dersom mulig* vurder* foresl* antar antas
       antakelig tror synes virker håper åpen åpent spørsmål* gjenstår`,
     projection: 'vent* forvent* plan* mål* prognose* over under',
     correction: `egentlig faktisk rettelse rettet_til korriger* jeg_mener unnskyld nei_vent
-      skal_være endret_til flyttet_til utsatt_til justert_til justert_ned justert_opp`,
+      skal_være endret_til flyttet_til utsatt_til justert_til justert_ned justert_opp er_nå`,
     replacement: 'ikke i_stedet_for istedenfor',
     alternative: 'eller',
     attribution: 'sier sa mener',

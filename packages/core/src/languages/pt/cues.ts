@@ -6,7 +6,8 @@ export const cues: CueLexicon = {
   stopWords: `é são era foi foram ser sido será serão está estão estava estar tem têm temos tinha há
     deve devem pode podem poderia vai eu nós ele ela eles elas se me lhe este esta estes isto isso
     esse essa não sim mais muito também já ainda como quando onde quem todo todos antes depois após
-    contra até desde face atingiu totaliza situa ficou atualmente verdade né então pois dia`,
+    contra até desde face atingiu totaliza situa ficou atualmente verdade né então pois dia
+    números`,
   spellings: 'ã õ ç ção ções ê á í ó é ú nh lh dade_ ado_ ados_ ou_',
   inflectionSuffixes: 's es a o as os e ar er ir ado ada ados adas ido ida am em ou ara cao coes',
   phrases: {
@@ -26,7 +27,7 @@ export const cues: CueLexicon = {
       ninguém_é_responsável quem_cuida`,
     impersonalAction: 'é_preciso_*r é_necessário_*r',
     obligation: 'a_fazer',
-    qualifier: 'estim* sujeito_a sujeita_a sujeito_ao condicionad* desde_que',
+    qualifier: 'estim* sujeito_a sujeita_a sujeito_ao condicionad* desde_que se_aprovado',
     caveat: `não_auditad* sem_auditoria provisóri* preliminar* sem_iva antes_de_impostos
       não_*_auditad*`,
     approximation: `aprox aproximad* cerca_de em_torno_de por_volta_de quase pelo_menos no_máximo
@@ -39,12 +40,12 @@ export const cues: CueLexicon = {
     uncertainty: `não_decidid* não_está_decidid* não_foi_decidid* por_decidir sem_decisão
       não_confirmad* incert* indefinid* desconhecid* em_aberto suspeit*`,
     unconfirmed: 'tbc tbd a_confirmar por_confirmar a_verificar',
-    hedge: 'talvez possivelmente provavelmente acho_que parece_que',
+    hedge: 'talvez possivelmente provavelmente acho_que parece_que poderia*',
     tentative: `pode* deveria* seria* se possív* estud* avali* propo* supo* acredit* acho parece*
       pendente* abert* questão falta*`,
     projection: 'prev* esper* plan* meta* objetivo* até',
     correction: `na_verdade afinal aliás correção corrigid* retific* quer_dizer desculpa ou_melhor
-      adiad*_para alterad*_para revist*_para`,
+      adiad*_para alterad*_para revist*_para agora_é`,
     replacement: 'não em_vez_de ao_invés_de',
     alternative: 'ou',
     attribution: 'diz disse',

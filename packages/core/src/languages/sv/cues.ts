@@ -8,7 +8,7 @@ export const cues: CueLexicon = {
     ingen inga inget nej ja så också nu då när här där vad vem hur varför något någon några mycket
     mer mest alla andra bara lite upp ut in ner över under före fortfarande ännu får fick fått genom
     utan nästa ligger uppgår uppgick egentligen faktiskt eh liksom alltså per samt inom enligt
-    kommer även därför`,
+    kommer även därför siffror siffrorna`,
   spellings: 'ä ö å _för ning_ arna_ erna_ orna_ ade_ ades_ _upp tt_ het_ heten heter skap ck',
   inflectionSuffixes: 'en et er ar or na arna erna orna a e s n ens ets ade at ing ingen ingar',
   phrases: {
@@ -30,7 +30,7 @@ export const cues: CueLexicon = {
       ingen_ansvar* utan_ansvarig saknar_ansvarig vem_tar`,
     impersonalAction: 'måste_*as behöver_*as todo',
     obligation: 'måste',
-    qualifier: 'estim* förbehåll förutsatt förutsätt* villkora*',
+    qualifier: 'estim* förbehåll förutsatt förutsätt* villkora* om_godkänt',
     caveat: `oreviderad* oreviderat ej_revider* inte_revider* preliminär* uppskatta* exkl exklusive
       före_skatt inte_*_revider*`,
     approximation: `ca cirka ungefär omkring runt nästan upp_till minst högst drygt knappt mer_än
@@ -43,12 +43,13 @@ export const cues: CueLexicon = {
     uncertainty: `inte_bestämt inte_beslutat ej_beslutat inte_avgjort inte_bekräfta* ej_bekräfta*
       inget_beslut oklar* osäker* osäkra okänd okänt misstänk*`,
     unconfirmed: 'tbc tbd obekräfta* ska_bekräftas måste_bekräftas dubbelkoll*',
-    hedge: 'kanske möjligen troligen eventuellt ev jag_tror förmodligen antagligen',
+    hedge: `kanske möjligen troligen eventuellt ev jag_tror förmodligen antagligen kan_bli
+      kan_komma_att`,
     tentative: `kan kunde bör skulle huruvida om_vi ifall möjlig* överväg* föresl* antar antas
       sannolik* tror verkar hoppas öppen öppet fråga* över återstår`,
     projection: 'vänta* förvänta* plan* mål* prognos* beräkna* under',
     correction: `egentligen faktiskt rättelse rättat_till korriger* jag_menar förlåt nej_vänta
-      ska_vara ändrat_till ändrad_till flyttad_till flyttat_till justerat_till`,
+      ska_vara ändrat_till ändrad_till flyttad_till flyttat_till justerat_till är_nu`,
     replacement: 'inte ej i_stället_för istället_för',
     alternative: 'eller',
     attribution: 'säger sa menar',
