@@ -16,13 +16,9 @@ function sliceTokens(text: string, endOffsets: readonly number[]): string[] {
   return endOffsets.map((end, index) => text.slice(endOffsets[index - 1] ?? 0, end));
 }
 
-/** The leading space separates the first sentence from removed text before it. */
 function tokenizeSentences(text: string): string[] {
-  const paddedText = ` ${text}`;
-  return sliceTokens(
-    paddedText,
-    splitSentences(paddedText).map(({ end }) => end),
-  );
+  const endOffsets = splitSentences(text).map(({ end }) => end);
+  return sliceTokens(text, endOffsets);
 }
 
 /** A figure is one token, so a change never shows only some of its digits. */
@@ -52,8 +48,12 @@ export function diffText(
   newText: string,
   languages: readonly Language[],
 ): TextChange[] {
+  // The first token needs leading white space too, in case removed text is shown before it.
+  const separator = oldText.includes('\n') ? '\n' : ' ';
+  const oldSentences = tokenizeSentences(separator + oldText);
+  const newSentences = tokenizeSentences(separator + newText);
   const changes: TextChange[] = [];
-  for (const change of diffTokens(tokenizeSentences(oldText), tokenizeSentences(newText))) {
+  for (const change of diffTokens(oldSentences, newSentences)) {
     const previous = changes.at(-1);
     if (change.kind === 'added' && previous?.kind === 'removed') {
       const oldWords = tokenizeWords(previous.text, languages);

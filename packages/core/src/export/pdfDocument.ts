@@ -36,7 +36,7 @@ function renderSection({ heading, body }: Section): string {
 }
 
 function buildFileName(title: string): string {
-  const safeTitle = title.replace(/[\s\p{C}\\/:*?"<>|#%]+/gu, ' ');
+  const safeTitle = title.replace(/[\s\p{C}\\/:*?"<>|]+/gu, ' ');
   const prefix = [...safeTitle].slice(0, MAX_FILE_NAME_LENGTH).join('');
   const wholeWords = prefix === safeTitle ? prefix : prefix.replace(/ \S*$/, '');
   return `${wholeWords.replace(/^[. ]+|[., ]+$/g, '') || 'Memo'}.pdf`;
