@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createCannedModel } from '../../../../test/support/cannedModel';
 import { checkBody, getBodies, listFlags } from '../../../../test/support/checkBody';
 import { PARALLEL_MEMOS } from '../../../../test/support/parallelMemos';

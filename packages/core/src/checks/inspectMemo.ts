@@ -6,7 +6,7 @@ import type { CheckedMemo, TextLocation } from '../records';
 import { foldText } from '../text';
 import { isCorrected } from './corrections';
 import { getCoverage, MIN_RESTATED_COVERAGE } from './overlap';
-import { readMemo, type MemoSentence } from './readMemo';
+import { readMemo, statesFigureIn, type MemoSentence } from './readMemo';
 
 export interface LeftOutItem {
   line: NoteLine;

@@ -64,11 +64,15 @@ function restatesGovernedPart(cue: Cue, { sentence, clause }: Comparison): boole
   );
 }
 
-/** A word that the line already holds, as "should" in "should we?", replaces nothing. */
-function addsCue({ sentence, line, analysis }: Comparison, kind: CueKind): boolean {
-  const lineText = foldText(line.content);
+/** A word that `source` already holds, as "should" in "should we?", replaces nothing. */
+function addsCue(
+  { sentence, line, analysis }: Comparison,
+  kind: CueKind,
+  source = line.content,
+): boolean {
+  const sourceText = foldText(source);
   return getSentenceClauses(sentence, analysis).some(({ cues }) =>
-    cues.some((cue) => cue.kind === kind && !lineText.includes(foldText(cue.text))),
+    cues.some((cue) => cue.kind === kind && !sourceText.includes(foldText(cue.text))),
   );
 }
 
@@ -128,13 +132,11 @@ function isHedgeLost(comparison: Comparison): boolean {
   const hedge = findCue(clause, 'hedge');
   // Speakers hedge by habit, and "could not" states a fact.
   if (!hedge || line.speaker !== null || findCue(clause, 'negation')) return false;
-  const isStatedAsRisk = findCue(clause, 'risk')
-    ? addsCue(comparison, 'risk')
-    : memoCues.has('risk');
+
   return (
     restatesGovernedPart(hedge, comparison) &&
     !hasAnyCue(memoCues, [...SOFTENING_CUES, 'ask']) &&
-    !isStatedAsRisk
+    !addsCue(comparison, 'risk', clause.text)
   );
 }
 

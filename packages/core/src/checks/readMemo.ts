@@ -1,6 +1,6 @@
 import { guardFigures, type Figure, type FigureResult } from '../figures';
 import { isUncoveredSection } from '../formats';
-import { findCues, getKeywords, type CueKind, type NoteLine, type NotesAnalysis } from '../notes';
+import type { CueKind, NoteLine, NotesAnalysis } from '../notes';
 import type { CheckedMemo, Flag, Language, TextLocation } from '../records';
 import { splitSentences, type TextSpan } from '../text';
 import { getLineClauses, splitClauses, type Clause, type NoteClause } from './clauses';

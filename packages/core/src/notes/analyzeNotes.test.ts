@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { SAMPLE_NOTES } from '../../../../dev/samples';
 import { foldText } from '../text';
 import { analyzeNotes } from '.';
