@@ -74,7 +74,7 @@ export function buildTemplate(overrides: Partial<Template> = {}): Template {
   };
 }
 
-export function buildCoachQuestion(memoId: string): CoachQuestion {
+function buildCoachQuestion(memoId: string): CoachQuestion {
   return {
     id: randomUUID(),
     memoId,
@@ -109,7 +109,7 @@ export function buildReview(versionId: string): Review {
   };
 }
 
-export function buildQuestionSet(versionId: string): ToughQuestionSet {
+function buildQuestionSet(versionId: string): ToughQuestionSet {
   const item = {
     question: 'What was revenue?',
     answer: 'Revenue was 4.2M.',

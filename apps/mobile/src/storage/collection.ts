@@ -28,6 +28,13 @@ interface CollectionOptions<T> {
   getParentId?: (record: T) => string;
 }
 
+function countPageRecords(pages: readonly Page<unknown>[]): number {
+  return pages.reduce(
+    (total, page) => total + (page.records?.length ?? page.header?.recordCount ?? 0),
+    0,
+  );
+}
+
 /**
  * An ordered list of records whose pages are read on demand. Changes apply in memory at once and
  * see loaded records only, so load a record before replacing or removing it.
@@ -51,10 +58,7 @@ export class Collection<T extends { id: string }> extends Table {
 
   /** Includes records that are not loaded. */
   countRecords(): number {
-    return this.pages.reduce(
-      (total, page) => total + (page.records?.length ?? page.header?.recordCount ?? 0),
-      0,
-    );
+    return countPageRecords(this.pages);
   }
 
   /** Replaces loaded records that have the same id, and appends the others. */
@@ -86,27 +90,26 @@ export class Collection<T extends { id: string }> extends Table {
 
   /** Reads pages from the end until they hold `recordCount` records. */
   loadLatest(recordCount: number): Promise<void> {
-    let remainingCount = recordCount;
-    return this.loadPages((page) => {
-      const isNeeded = remainingCount > 0;
-      remainingCount -= page.header?.recordCount ?? 0;
-      return isNeeded;
-    });
+    let startIndex = this.pages.length;
+    while (startIndex > 0 && countPageRecords(this.pages.slice(startIndex)) < recordCount) {
+      startIndex -= 1;
+    }
+    return this.loadPages(this.pages.slice(startIndex));
   }
 
   loadByParentIds(parentIds: readonly string[]): Promise<void> {
     const suffixes = new Set(parentIds.map(getIdSuffix));
     return this.loadPages(
-      (page) => page.header?.parentIdSuffixes?.some((suffix) => suffixes.has(suffix)) ?? false,
+      this.pages.filter(({ header }) => header?.parentIdSuffixes?.some((id) => suffixes.has(id))),
     );
   }
 
   loadAll(): Promise<void> {
-    return this.loadPages(() => true);
+    return this.loadPages(this.pages);
   }
 
   reloadFailedPages(): Promise<void> {
-    return this.loadPages((page) => page.hasReadFailed === true);
+    return this.loadPages(this.pages.filter((page) => page.hasReadFailed));
   }
 
   override isReadable(): boolean {
@@ -140,6 +143,7 @@ export class Collection<T extends { id: string }> extends Table {
     this.markDirty();
   }
 
+  /** Gives each changed page a new id. A collection that fits one page goes into its root. */
   serializeChanges(): TableChanges {
     const pages = this.pages.flatMap<Page<T> | SerializedPage<T>>((page) =>
       page.header ? page : splitIntoPages(page.records ?? []),
@@ -166,10 +170,10 @@ export class Collection<T extends { id: string }> extends Table {
   }
 
   /** Reads one page at a time, last page first, so the UI thread is free between pages. */
-  private async loadPages(isNeeded: (page: Page<T>) => boolean): Promise<void> {
-    const pages = [...this.pages].reverse().filter((page) => isNeeded(page) && !page.records);
-    for (const page of pages) await this.loadPage(page);
-    if (pages.length > 0) this.notifyListeners();
+  private async loadPages(pages: readonly Page<T>[]): Promise<void> {
+    const unloadedPages = pages.filter((page) => !page.records).reverse();
+    for (const page of unloadedPages) await this.loadPage(page);
+    if (unloadedPages.length > 0) this.notifyListeners();
   }
 
   private async loadPage(page: Page<T>): Promise<void> {

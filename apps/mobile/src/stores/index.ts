@@ -4,6 +4,4 @@ export type { DataOutcome } from './dataStore';
 export type { PurchaseOutcome, RestoreOutcome } from './entitlementStore';
 export type { TaskOutcome } from './generationState';
 export { selectCurrentVersion, selectMemo, selectVersions } from './libraryState';
-export { getMemoHeadings } from './memoFields';
 export { selectCanUseModel } from './modelStore';
-export type { ToastTone } from './toastStore';

@@ -37,7 +37,7 @@ export interface LibraryState {
   /** For each keystroke of a hand edit, so that it survives a kill. `undefined` discards it. */
   setPendingEdit(memoId: string, pendingEdit: MemoContent | undefined): void;
   switchVersion(memoId: string, versionId: string): void;
-  /** Also deletes its versions and advice. Refunds no quota. */
+  /** Also deletes its versions and advice. Refunds no quota. Does nothing in read-only storage. */
   deleteMemo(memoId: string): Promise<void>;
   /** The memos whose title, notes or current text hold every word, ignoring case and accents. */
   searchMemos(query: string): readonly Memo[];

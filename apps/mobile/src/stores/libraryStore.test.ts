@@ -177,6 +177,14 @@ describe('versions', () => {
     expect(selectVersions(app.library, library.memos[0].id)).toEqual(library.versions.slice(0, 5));
   });
 
+  it('keeps a memo whose versions cannot be read for deletion', async () => {
+    const memoId = await app.createGeneratedMemo();
+    app.keyValueStore.unreadableKeys.add('preread:versions');
+    await app.launch();
+    await app.library.deleteMemo(memoId);
+    expect(getListedIds()).toEqual([memoId]);
+  });
+
   it('deletes an unopened memo with its versions and advice', async () => {
     const library = buildFullLibrary(1000, 2);
     await seedStorage(app.keyValueStore, library);

@@ -149,6 +149,8 @@ export function createLibraryStore(context: StoreContext): StoreApi<LibraryState
     },
     async deleteMemo(memoId) {
       await loadMemoChildren(tables, memoId);
+      // Versions that could not be read would outlive the memo, with no way to delete them.
+      if (!database.isWritable()) return;
       tables.memos.removeRecords(({ id }) => id === memoId);
       removeMemoChildren(tables, memoId);
       await database.save();

@@ -4,21 +4,19 @@ import type { StoreContext } from './context';
 const MIN_DURATION_MS = 3500;
 const DURATION_PER_CHARACTER_MS = 70;
 
-export type ToastTone = 'success' | 'error' | 'info';
+type ToastTone = 'success' | 'error' | 'info';
 
 export interface ToastState {
   /** `id` changes with each call, also when the message repeats. */
   toast: { id: number; message: string; tone: ToastTone } | null;
   /** Replaces the current toast, and dismisses it once there has been time to read it. */
   showToast(message: string, tone?: ToastTone): void;
-  dismissToast(): void;
 }
 
 export function createToastStore({ createTimer }: StoreContext): StoreApi<ToastState> {
   let toastCount = 0;
   return createStore<ToastState>((set) => {
-    const dismissToast = () => set({ toast: null });
-    const dismissTimer = createTimer(dismissToast);
+    const dismissTimer = createTimer(() => set({ toast: null }));
     return {
       toast: null,
       showToast(message, tone = 'info') {
@@ -26,7 +24,6 @@ export function createToastStore({ createTimer }: StoreContext): StoreApi<ToastS
         set({ toast: { id: toastCount, message, tone } });
         dismissTimer.restart(Math.max(MIN_DURATION_MS, message.length * DURATION_PER_CHARACTER_MS));
       },
-      dismissToast,
     };
   });
 }
