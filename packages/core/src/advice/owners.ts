@@ -1,39 +1,53 @@
-import { type Clause, findCue, splitClauses } from '../checks/clauses';
+import { type Clause, findCue } from '../checks/clauses';
 import { isGivenName } from '../checks/nameFlags';
-import { hasLabel } from './predicates';
-import type { Statement } from './statements';
-import { findTopic, toSearchText } from './topics';
+import { endsWithLinkWord } from '../notes/words';
+import type { TextSpan } from '../text';
+import { hasLabel, hasTopic, matchTopic } from './predicates';
+import { findRelated, MIN_LOOSE_SHARE } from './related';
+import { getClauses, type Statement } from './statements';
+import { startsWithTopic } from './topics';
 
 const MENTION = /(?:^|[\s(])@\w/;
+const ACRONYM = /^\p{Lu}+$/u;
 
-export function getClauses({ text, languages }: Statement): Clause[] {
-  return splitClauses({ text, start: 0, end: text.length }, [], languages);
-}
-
-/** Reads "Tom is negotiating", "need Dana to clear it" and "(Maria)". */
-function assignsPerson(clause: Clause, { text, languages }: Statement): boolean {
+/** Reads "Tom is negotiating", "we need Dana to clear it", "CFO to follow up" and "(Maria)". */
+function isAssignee(word: TextSpan, clause: Clause, statement: Statement): boolean {
+  const { text, languages, role } = statement;
+  const hasTask = startsWithTopic(text.slice(word.end, clause.end), 'task', languages);
   // In "Maria resigned", the person is the risk and not its owner.
-  const riskStart = findCue(clause, 'risk')?.start ?? Infinity;
-  return clause.keywords
-    .filter((keyword) => /^\p{Lu}/u.test(keyword.text))
-    .some((name) => {
-      const hasTask =
-        findTopic(toSearchText(text.slice(name.end, clause.end)), 'task', languages) === 0;
-      if (isGivenName(name.text))
-        return hasTask || (name.start === clause.start && riskStart === Infinity);
-      const isMetricWord = clause.cues.some(
-        ({ kind, start }) => kind === 'metric' && start === name.start,
-      );
-      return hasTask && !isMetricWord && riskStart === Infinity;
-    });
+  const isRiskClause = findCue(clause, 'risk') !== undefined;
+  if (text.includes(`(${word.text})`) && !ACRONYM.test(word.text)) return true;
+  if (isGivenName(word.text)) return hasTask || (word.start === clause.start && !isRiskClause);
+
+  // "Sales in Germany will fall" and "Costs will rise" have the same form as an assignment.
+  if (!hasTask || isRiskClause || endsWithLinkWord(text.slice(0, word.start).trimEnd(), languages))
+    return false;
+  if (findCue(clause, 'metric')?.start === word.start) return false;
+  return (
+    word.start > 0 ||
+    ACRONYM.test(word.text) ||
+    role === 'nextSteps' ||
+    hasTopic(statement, 'response')
+  );
 }
 
 export function namesOwner(statement: Statement): boolean {
   if (hasLabel(statement, 'owner')) return true;
   if (statement.cues.has('missingOwner')) return false;
-  return (
-    statement.cues.has('owner') ||
-    MENTION.test(statement.text) ||
-    getClauses(statement).some((clause) => assignsPerson(clause, statement))
+  if (statement.cues.has('owner') || MENTION.test(statement.text)) return true;
+  return getClauses(statement)
+    .filter((clause) => !findCue(clause, 'impersonalAction'))
+    .some((clause) =>
+      clause.keywords.some(
+        (word) => /^\p{Lu}/u.test(word.text) && isAssignee(word, clause, statement),
+      ),
+    );
+}
+
+/** A response shares few words with its risk: "charged twice", "Hanna is checking the charges". */
+export function hasOwner(subject: Statement, statements: readonly Statement[]): boolean {
+  const responses = findRelated(subject, statements, MIN_LOOSE_SHARE).filter(
+    matchTopic('response'),
   );
+  return [...findRelated(subject, statements), ...responses].some(namesOwner);
 }

@@ -3,15 +3,17 @@ import { LANGUAGE_PACKS } from '../languages';
 import type { AdviceText, Topic } from '../languages/schema/advice';
 import { isAmount } from '../notes/noteLine';
 import type { Statement } from './statements';
-import { findTopic } from './topics';
+import { getTopicPattern } from './topics';
 
 export type Predicate = (statement: Statement) => boolean;
 
 /** The figure grammar reads a year with no month as a quantity. */
 const YEAR = /^(?:19|20)\d\d$/;
 
+const MIN_QUOTABLE_TERM_COUNT = 2;
+
 export function hasTopic({ searchText, languages }: Statement, ...topics: Topic[]): boolean {
-  return topics.some((topic) => findTopic(searchText, topic, languages) >= 0);
+  return topics.some((topic) => getTopicPattern(topic, languages).test(searchText));
 }
 
 /** Builds the predicate for statements on any of `topics`. */
@@ -45,6 +47,10 @@ export function hasAmount({ figures }: Statement): boolean {
   return figures.some((figure) => isAmount(figure) && !YEAR.test(figure.text));
 }
 
+export function hasYear({ figures }: Statement): boolean {
+  return figures.some(({ text }) => YEAR.test(text));
+}
+
 /** Notes often omit the currency, so a scale as in "1.5M" counts too. */
 export function hasMoney({ figures }: Statement): boolean {
   return figures.some(
@@ -58,6 +64,8 @@ export function hasDeadline(statement: Statement): boolean {
   const hasTimeLimit = statement.cues.has('deadline') && matchFigure('duration')(statement);
   return hasDate(statement) || hasTimeLimit || hasLabel(statement, 'deadline');
 }
+
+export const isCash = matchAll(matchTopic('cash'), hasMoney);
 
 export function isMetric(statement: Statement): boolean {
   return statement.cues.has('metric') && hasAmount(statement);
@@ -80,4 +88,9 @@ export function isRisk(statement: Statement): boolean {
 
 export function isOwnerlessAction({ cues }: Statement): boolean {
   return cues.has('missingOwner') || cues.has('impersonalAction');
+}
+
+/** A fragment such as "Not decided." means nothing when quoted by itself. */
+export function isQuotable({ stems, figures }: Statement): boolean {
+  return stems.length + figures.length >= MIN_QUOTABLE_TERM_COUNT;
 }

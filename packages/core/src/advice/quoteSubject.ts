@@ -1,22 +1,34 @@
-import { splitClauses } from '../checks/clauses';
+import { findCue } from '../checks/clauses';
 import { capitalizeSentence } from '../checks/passages';
-import { findFigures } from '../figures';
+
 import { LANGUAGE_PACKS } from '../languages';
 import type { Language } from '../records';
+import { getClauses } from './statements';
+import { startsWithTopic } from './topics';
 import type { Draft } from './wording';
 
+const MIN_QUOTE_LENGTH = 12;
 const MAX_QUOTE_LENGTH = 100;
 const LEADING_LABEL = /^\p{L}+ ?: (?=\p{L})/u;
-const TRAILING_PUNCTUATION = /[\s.,:!?]+$/;
+const TRAILING_PUNCTUATION = /[\s.,:;!?(–-]+$/;
 
-/** Cuts after a keyword, so that no figure is split. */
-function shortenText(text: string, languages: readonly Language[]): string {
-  if (text.length <= MAX_QUOTE_LENGTH) return text;
-  const lastKeyword = splitClauses(
-    { text, start: 0, end: text.length },
-    findFigures(text, languages),
-    languages,
-  )
+/** The offset of a later explanation or owner in `text`, which a quote would give away. */
+export function findSecondPoint(text: string, languages: readonly Language[]): number | undefined {
+  return getClauses({ text, languages })
+    .filter(({ start }) => start >= MIN_QUOTE_LENGTH)
+    .find(
+      (clause) =>
+        text.slice(0, clause.start).endsWith('; ') ||
+        startsWithTopic(clause.text, 'cause', languages) ||
+        findCue(clause, 'owner'),
+    )?.start;
+}
+
+function getOpening(text: string, languages: readonly Language[]): string {
+  const opening = text.slice(0, findSecondPoint(text, languages)).replace(TRAILING_PUNCTUATION, '');
+  if (opening.length <= MAX_QUOTE_LENGTH) return opening;
+  // Cutting after a keyword never splits a figure.
+  const lastKeyword = getClauses({ text, languages })
     .flatMap(({ keywords }) => keywords)
     .findLast(({ end }) => end <= MAX_QUOTE_LENGTH);
   return `${text.slice(0, lastKeyword?.end ?? 0)}…`;
@@ -24,10 +36,9 @@ function shortenText(text: string, languages: readonly Language[]): string {
 
 /** Puts the opening of `subject` before `question`: “Freight could rise 7%” – Who owns this risk? */
 export function quoteSubject(subject: string, question: string, language: Language): string {
-  const [opening, closing] = LANGUAGE_PACKS[language].advice.quoteMarks;
-  const [firstPart = ''] = subject.replace(LEADING_LABEL, '').split(';');
-  const quote = shortenText(firstPart.replace(TRAILING_PUNCTUATION, ''), [language]);
-  return `${opening}${capitalizeSentence(quote)}${closing} – ${question}`;
+  const [openingMark, closingMark] = LANGUAGE_PACKS[language].advice.quoteMarks;
+  const quote = getOpening(subject.replace(LEADING_LABEL, ''), [language]);
+  return `${openingMark}${capitalizeSentence(quote)}${closingMark} – ${question}`;
 }
 
 export function draftQuestion(question: string, subject: string | null, language: Language): Draft {

@@ -1,4 +1,4 @@
-import { hasLabel, isAsk, isRisk } from './predicates';
+import { hasLabel, hasTopic, isAsk, isRisk } from './predicates';
 import type { Statement } from './statements';
 
 const MAX_FOLLOW_UP_COUNT = 3;
@@ -6,12 +6,14 @@ const MAX_FOLLOW_UP_COUNT = 3;
 const MAX_FRAGMENT_STEM_COUNT = 2;
 /** A stem in more statements than this does not identify a subject by itself. */
 const MAX_RARE_STEM_COUNT = 2;
-const MIN_SHARED_STEM_SHARE = 0.4;
+const MIN_CLOSE_SHARE = 0.4;
+export const MIN_LOOSE_SHARE = 0.2;
 
 function isFollowUp(statement: Statement): boolean {
   const { cues, stems, startsParagraph } = statement;
   if (hasLabel(statement, 'amount', 'deadline', 'owner')) return true;
-  if (!startsParagraph) return !isAsk(statement) && (!isRisk(statement) || cues.has('owner'));
+  const isNewRisk = isRisk(statement) && !cues.has('owner') && !hasTopic(statement, 'cause');
+  if (!startsParagraph) return !isAsk(statement) && !isNewRisk;
   return stems.length <= MAX_FRAGMENT_STEM_COUNT && (cues.has('owner') || cues.has('deadline'));
 }
 
@@ -30,7 +32,7 @@ export function getPassage<S extends Statement>(subject: S, statements: readonly
 export function findRelated<S extends Statement>(
   subject: S,
   statements: readonly S[],
-  minShare = MIN_SHARED_STEM_SHARE,
+  minShare = MIN_CLOSE_SHARE,
 ): S[] {
   const rareStems = subject.stems.filter(
     (stem) => statements.filter(({ stems }) => stems.includes(stem)).length <= MAX_RARE_STEM_COUNT,

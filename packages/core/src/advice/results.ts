@@ -1,12 +1,12 @@
-import { getClauses } from './owners';
-import { hasTopic, isAsk, isMetric } from './predicates';
-import type { Statement } from './statements';
+import { findCue } from '../checks/clauses';
+import { hasTopic, isAsk, isMetric, isRisk } from './predicates';
+import { getClauses, type Statement } from './statements';
 
 const MIN_EXPLANATION_KEYWORD_COUNT = 2;
 
 /** Reads "revenue 4.2M vs plan 4.6M". A figure's key starts with its value. */
 function isBelowTarget(statement: Statement): boolean {
-  if (!isMetric(statement) || !hasTopic(statement, 'target')) return false;
+  if (isAsk(statement) || !isMetric(statement) || !hasTopic(statement, 'target')) return false;
   const [actual, target] = statement.figures.filter(({ kind }) =>
     ['money', 'percent', 'quantity'].includes(kind),
   );
@@ -20,8 +20,13 @@ function isBelowTarget(statement: Statement): boolean {
 /** Whether the statement reports a result that has already fallen short. */
 export function isMiss(statement: Statement): boolean {
   const { cues } = statement;
-  if (isAsk(statement) || cues.has('tentative') || cues.has('negation')) return false;
+  if (cues.has('tentative') || cues.has('negation')) return false;
   return hasTopic(statement, 'miss') || isBelowTarget(statement);
+}
+
+/** A risk that can still be managed, and so needs an owner. */
+export function isOpenRisk(statement: Statement): boolean {
+  return isRisk(statement) && !isMiss(statement) && statement.role !== 'feedback';
 }
 
 /** Notes often give a cause with no "because": "4.2M vs plan 4.6M, two deals slipped". */
@@ -30,6 +35,9 @@ export function statesCause(statement: Statement): boolean {
   if (!isMiss(statement)) return false;
   const [, ...laterClauses] = getClauses(statement);
   return laterClauses.some(
-    ({ text, keywords }) => keywords.length >= MIN_EXPLANATION_KEYWORD_COUNT && !/\d/.test(text),
+    (clause) =>
+      clause.keywords.length >= MIN_EXPLANATION_KEYWORD_COUNT &&
+      !/\d/.test(clause.text) &&
+      !findCue(clause, 'ask', 'action', 'owner', 'uncertainty'),
   );
 }

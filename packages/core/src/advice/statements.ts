@@ -1,3 +1,4 @@
+import { type Clause, splitClauses } from '../checks/clauses';
 import { LIST_MARKER } from '../checks/passages';
 import { type Figure, findFigures } from '../figures';
 import { getSectionRoles, isUncoveredSection, type SectionRole } from '../formats';
@@ -31,6 +32,14 @@ export interface MemoStatement extends Statement {
   /** Offsets in the section's body. */
   start: number;
   end: number;
+}
+
+export function getClauses({ text, languages }: Pick<Statement, 'text' | 'languages'>): Clause[] {
+  return splitClauses(
+    { text, start: 0, end: text.length },
+    findFigures(text, languages),
+    languages,
+  );
 }
 
 function selectStems(

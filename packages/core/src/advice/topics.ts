@@ -6,7 +6,8 @@ import { foldText } from '../text';
 
 const patternsByKey = new Map<string, RegExp>();
 
-function getTopicPattern(topic: Topic, languages: readonly Language[]): RegExp {
+/** Matches a phrase of `topic` in the output of `toSearchText`. Built on first use. */
+export function getTopicPattern(topic: Topic, languages: readonly Language[]): RegExp {
   const key = `${topic} ${languages.join()}`;
   let pattern = patternsByKey.get(key);
   if (!pattern) {
@@ -18,16 +19,15 @@ function getTopicPattern(topic: Topic, languages: readonly Language[]): RegExp {
   return pattern;
 }
 
-/** The folded words of `text` between single spaces, which is the form that `findTopic` reads. */
+/** The folded words of `text`, each between single spaces. */
 export function toSearchText(text: string): string {
   return ` ${splitWords(text).join(' ')} `;
 }
 
-/** The offset in `searchText` of the first phrase of `topic`, or -1. The first word is at 0. */
-export function findTopic(
-  searchText: string,
+export function startsWithTopic(
+  text: string,
   topic: Topic,
   languages: readonly Language[],
-): number {
-  return searchText.search(getTopicPattern(topic, languages));
+): boolean {
+  return toSearchText(text).search(getTopicPattern(topic, languages)) === 0;
 }

@@ -1,11 +1,15 @@
 import { checkText } from '../checks';
+import { isGivenName } from '../checks/nameFlags';
 import { getCoverage } from '../checks/overlap';
 import { capitalizeSentence } from '../checks/passages';
 import { buildFigureIndex, guardFigures } from '../figures';
 import { LANGUAGE_PACKS } from '../languages';
 import { analyzeNotes, getKeywords } from '../notes';
+import { splitWords } from '../notes/words';
 import { countWords } from '../text';
 import type { TaskContext } from '../writer/taskContext';
+import { toSingleLine } from './appendAnswers';
+import { isInventionFlag } from './request';
 
 /** A text that code has decided on and the model rewords. */
 export interface Draft {
@@ -27,36 +31,50 @@ export function toSentence(text: string): string {
   return /[.!?]$/.test(sentence) ? sentence : `${sentence.replace(/[,;:]$/, '')}.`;
 }
 
+/** The model saw only `sourceText` for this slot, so any other figure or person is misplaced. */
+function addsFigureOrPerson(
+  text: string,
+  sourceText: string,
+  { notes, language }: TaskContext,
+): boolean {
+  const figureIndex = buildFigureIndex(sourceText, [
+    ...analyzeNotes(notes, language).languages,
+    'en',
+  ]);
+  const sourceWords = splitWords(sourceText);
+  return (
+    guardFigures(text, figureIndex, language).results.some(
+      ({ verdict }) => verdict === 'notFound',
+    ) || splitWords(text).some((word) => isGivenName(word) && !sourceWords.includes(word))
+  );
+}
+
 /** Returns `wording` after the guard, or null when it says more than the draft's sources. */
 function guardWording(
   wording: string,
-  draft: Draft,
-  { notes, language, options }: TaskContext,
+  { kind, sourceTexts }: Draft,
+  context: TaskContext,
 ): string | null {
-  const checkWithNotes = (text: string) => checkText(text, notes, language, options.currentMemo);
-  const { text, flags } = checkWithNotes(wording.replace(/\s+/g, ' '));
-  const sourceText = draft.sourceTexts.join('\n');
-  const sourceFlags = checkWithNotes(sourceText).flags;
-  const { languages } = analyzeNotes(notes, language);
-
-  // The model was shown no other figure, so one from elsewhere in the notes is a coincidence.
-  const { results } = guardFigures(
-    text,
-    buildFigureIndex(sourceText, [...languages, 'en']),
-    language,
+  const { notes, language, options } = context;
+  const sourceText = sourceTexts.join('\n');
+  const { text, flags } = checkText(toSingleLine(wording), notes, language, options.currentMemo);
+  const sourceFlags = checkText(sourceText, notes, language, options.currentMemo).flags;
+  const isTooLong = countWords(text) > MAX_WORDS[kind] * WORD_LIMIT_TOLERANCE;
+  const hasInvention = flags.some(
+    (flag) => isInventionFlag(flag) && !sourceText.includes(flag.text),
   );
-  const hasNewFigure = results.some(({ verdict }) => verdict === 'notFound');
+  if (text === '' || isTooLong || hasInvention || addsFigureOrPerson(text, sourceText, context))
+    return null;
+  if (kind === 'question') return text.endsWith('?') ? text : null;
+
   const hasNewFlag = flags.some(
     (flag) => !sourceFlags.some(({ reason }) => reason === flag.reason),
   );
-  const isTooLong = countWords(text) > MAX_WORDS[draft.kind] * WORD_LIMIT_TOLERANCE;
-  if (text === '' || hasNewFigure || hasNewFlag || isTooLong) return null;
-  if (draft.kind === 'question') return text.endsWith('?') ? text : null;
-
-  // Words cannot trace a translation.
-  const isTranslation = languages.length > 1;
+  const { languages } = analyzeNotes(notes, language);
   const coverage = getCoverage(getKeywords(text, languages), getKeywords(sourceText, languages));
-  return isTranslation || coverage >= MIN_SOURCE_COVERAGE ? toSentence(text) : null;
+  // Words cannot trace a translation.
+  const isGrounded = languages.length > 1 || coverage >= MIN_SOURCE_COVERAGE;
+  return isGrounded && !hasNewFlag ? toSentence(text) : null;
 }
 
 /** Has the model reword `allDrafts` in one call. Resolves to a getter for each one's final text. */
@@ -84,6 +102,7 @@ export async function wordDrafts(
   const wordings = drafts.length > 0 ? await context.fillSlots(request) : [];
   return (draft) => {
     const wording = wordings[drafts.indexOf(draft)];
-    return (wording && guardWording(wording, draft, context)) || draft.fallback;
+    if (!wording || wording === draft.fallback) return draft.fallback;
+    return guardWording(wording, draft, context) ?? draft.fallback;
   };
 }

@@ -7,7 +7,9 @@ import {
   hasDeadline,
   hasMoney,
   hasTopic,
+  hasYear,
   isAsk,
+  isCash,
   isMetric,
   isOwnerlessAction,
   isRisk,
@@ -17,9 +19,9 @@ import {
   matchTopic,
   type Predicate,
 } from '../predicates';
-import { isMiss, statesCause } from '../results';
+import { isMiss, isOpenRisk, statesCause } from '../results';
 import type { Statement } from '../statements';
-import { findTopic, toSearchText } from '../topics';
+import { startsWithTopic } from '../topics';
 
 export interface FactRule {
   statesFact: Predicate;
@@ -33,9 +35,12 @@ const CAPITALIZED_WORD = /\p{Lu}\p{Ll}+/gu;
 const WORD_BEFORE_NAME = /\p{L}+(?= \p{Lu})/gu;
 
 function namesCounterpart({ text, languages }: Statement): boolean {
-  const precedingWords = toSearchText(text.match(WORD_BEFORE_NAME)?.join(' ') ?? '');
+  const precedingWords = text.match(WORD_BEFORE_NAME) ?? [];
   const names = text.match(CAPITALIZED_WORD) ?? [];
-  return findTopic(precedingWords, 'meeting', languages) >= 0 || names.some(isGivenName);
+  return (
+    precedingWords.some((word) => startsWithTopic(word, 'meeting', languages)) ||
+    names.some(isGivenName)
+  );
 }
 
 /** Two figures of one kind, as in "84 from 140", compare without a word for it. */
@@ -44,13 +49,8 @@ function hasFigurePair(statement: Statement): boolean {
   return hasAmount(statement) && new Set(kinds).size < kinds.length;
 }
 
-function isOpenRisk(statement: Statement): boolean {
-  const isPastResult =
-    isMiss(statement) && statement.role !== 'risk' && !statement.cues.has('tentative');
-  return isRisk(statement) && !isPastResult && !hasTopic(statement, 'cause');
-}
-
-const isCash = matchAll(matchTopic('cash'), hasMoney);
+const isDated = matchAny(matchFigure('date'), hasYear);
+const namesPeriod = matchAny(matchFigure('period'), matchAll(matchTopic('period'), isDated));
 const isRevenue = matchAll(matchTopic('revenue'), hasAmount);
 const isResult: Predicate = (statement) =>
   isMetric(statement) && !isAsk(statement) && !isCash(statement);
@@ -97,7 +97,7 @@ export const FACT_RULES: Record<Exclude<FactName, 'section'>, FactRule> = {
   nextUpdate: { statesFact: matchTopic('nextUpdate') },
   noticeDeadline: { statesFact: matchAll(matchTopic('notice'), hasDeadline) },
   outcome: { statesFact: matchTopic('outcome') },
-  period: { statesFact: matchAny(matchFigure('period'), matchAll(isResult, hasDate)) },
+  period: { statesFact: matchAny(namesPeriod, matchAll(isResult, isDated)) },
   previousFigure: {
     isSubject: isRevenue,
     statesFact: matchAny(matchTopic('previous'), hasFigurePair),
@@ -111,7 +111,7 @@ export const FACT_RULES: Record<Exclude<FactName, 'section'>, FactRule> = {
   runway: { statesFact: matchTopic('runway') },
   status: { statesFact: matchTopic('status') },
   target: { isSubject: isResult, statesFact: matchTopic('target'), isPerSubject: true },
-  week: { statesFact: matchFigure('period') },
+  week: { statesFact: namesPeriod },
   worstNews: { statesFact: matchAny(isRisk, isMiss) },
 };
 

@@ -4,6 +4,7 @@ import { LANGUAGE_PACKS } from '../../languages';
 import type { FactName } from '../../languages/schema/advice';
 import { analyzeNotes, getKeywords } from '../../notes';
 import type { TaskContext } from '../../writer/taskContext';
+import { isQuotable } from '../predicates';
 import { findRelated } from '../related';
 import { type NoteStatement, readNoteStatements } from '../statements';
 import { getCriticalFacts } from './criticalFacts';
@@ -56,7 +57,9 @@ function findFactGaps(factName: RuleName, statements: readonly NoteStatement[]):
   if (!isSubject) return statements.some(statesFact) ? [] : [createGap(factName)];
 
   const subjects = statements
-    .filter((statement) => statement.importance >= MIN_SUBJECT_IMPORTANCE && isSubject(statement))
+    .filter(
+      (line) => line.importance >= MIN_SUBJECT_IMPORTANCE && isQuotable(line) && isSubject(line),
+    )
     .sort((left, right) => right.importance - left.importance)
     .slice(0, MAX_COACH_QUESTION_COUNT);
   const hasFact = (subject: NoteStatement) => findRelated(subject, statements).some(statesFact);

@@ -7,6 +7,7 @@ import {
   hasMoney,
   hasTopic,
   isAsk,
+  isCash,
   isMetric,
   isOwnerlessAction,
   isRisk,
@@ -31,7 +32,7 @@ export interface ChallengeRule {
 
 const isMainAsk: Predicate = (statement) =>
   isAsk(statement) && statement.role !== 'summary' && statement.role !== 'context';
-const isCash = matchAll(matchTopic('cash'), hasMoney);
+
 const isForecast: Predicate = (statement) =>
   hasTopic(statement, 'forecast') &&
   !isMiss(statement) &&
@@ -45,7 +46,7 @@ const isGoodResult: Predicate = (statement) =>
 const isUnconfirmed: Predicate = ({ cues }) => cues.has('caveat') || cues.has('uncertainty');
 const isDatedStep: Predicate = (statement) =>
   statement.role === 'nextSteps' && hasDeadline(statement) && !isForecast(statement);
-const isOpenRisk: Predicate = (statement) => statement.role === 'risk' && isRisk(statement);
+const isListedRisk: Predicate = (statement) => statement.role === 'risk' && isRisk(statement);
 const isResponse = matchAny(namesOwner, matchTopic('response'));
 
 export const CHALLENGE_RULES: Record<ChallengeName, ChallengeRule> = {
@@ -57,6 +58,13 @@ export const CHALLENGE_RULES: Record<ChallengeName, ChallengeRule> = {
       (statement.role === 'options' || hasMoney(statement)),
   },
   assumption: { isSubject: matchTopic('assumption'), isAnswer: matchTopic('consequence') },
+  benchmark: {
+    isSubject: (statement) =>
+      hasAmount(statement) &&
+      ['summary', 'figures', 'other'].includes(statement.role) &&
+      !isAsk(statement),
+    isAnswer: matchAll(matchTopic('target'), hasAmount),
+  },
   cause: {
     isSubject: matchAny(isMiss, matchAll(isRisk, matchTopic('cause'))),
     isAnswer: statesCause,
@@ -69,10 +77,7 @@ export const CHALLENGE_RULES: Record<ChallengeName, ChallengeRule> = {
   dissent: { isAnswerAnywhere: matchTopic('dissent') },
   driver: { isSubject: isGoodResult, isAnswer: matchTopic('cause') },
   evidence: { isAnswerAnywhere: isMetric },
-  example: {
-    isSubject: ({ role }) => role === 'feedback',
-    isAnswer: matchAny(matchTopic('example'), hasAmount),
-  },
+  example: { isAnswerAnywhere: ({ role }) => role === 'feedback' },
   forecast: { isSubject: isForecast, isAnswer: matchTopic('assumption', 'cause') },
   funding: {
     isSubject: matchAll(isMainAsk, hasMoney),
@@ -91,15 +96,16 @@ export const CHALLENGE_RULES: Record<ChallengeName, ChallengeRule> = {
   },
   owner: { isSubject: isOwnerlessAction, isAnswer: namesOwner },
   refusal: { isSubject: isMainAsk, isAnswer: matchTopic('consequence') },
+  relevance: { isSubject: (statement) => !isAsk(statement), isAnswer: matchTopic('consequence') },
   request: { isAnswerAnywhere: (statement) => statement.role === 'ask' && isAsk(statement) },
-  response: { isSubject: isOpenRisk, isAnswer: isResponse },
+  response: { isSubject: isListedRisk, isAnswer: isResponse },
   reversal: { isAnswerAnywhere: matchTopic('reversal') },
   runway: {
     isSubject: isCash,
     isAnswerAnywhere: matchAll(matchTopic('runway', 'burn'), hasAmount),
   },
   slippage: { isSubject: isDatedStep, isAnswer: matchTopic('consequence') },
-  worstCase: { isSubject: isOpenRisk, isAnswer: matchAll(isRisk, matchFigure('money')) },
+  worstCase: { isSubject: isListedRisk, isAnswer: matchAll(isRisk, matchFigure('money')) },
 };
 
 /** What each format's audience asks, hardest first. */
@@ -191,11 +197,13 @@ export const CHALLENGES_BY_FORMAT: Record<FormatKey, readonly ChallengeName[]> =
   ],
 };
 
-/** Five that need no subject, so that the shortest memo still gets a full set. */
+/** Five of these need no subject, so that the shortest memo still gets a full set. */
 export const GENERAL_CHALLENGES: readonly ChallengeName[] = [
   'omission',
-  'request',
+  'benchmark',
   'nextStep',
   'evidence',
+  'request',
+  'relevance',
   'dissent',
 ];

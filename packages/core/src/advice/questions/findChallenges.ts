@@ -4,23 +4,25 @@ import type { ChallengeName } from '../../languages/schema/advice';
 import { analyzeNotes } from '../../notes';
 import type { CheckedMemo } from '../../records';
 import { detectFormat } from '../memoFormat';
-import { hasAmount } from '../predicates';
-import { findRelated } from '../related';
+import { hasAmount, isQuotable } from '../predicates';
+import { findSecondPoint } from '../quoteSubject';
+import { findRelated, MIN_LOOSE_SHARE } from '../related';
 import { isInventionFlag } from '../request';
 import { readMemoStatements, readNoteStatements, type Statement } from '../statements';
 import { CHALLENGE_RULES, CHALLENGES_BY_FORMAT, GENERAL_CHALLENGES } from './challengeRules';
 
 const MAX_SUBJECTS_PER_CHALLENGE = 3;
 const MAX_FACT_COUNT = 2;
+
 const MIN_LINE_IMPORTANCE = 1;
 const MIN_STATED_COVERAGE = 0.6;
-/** Lower than elsewhere: a loosely related fact still helps in a rehearsal. */
-const MIN_SHARED_STEM_SHARE = 0.2;
 
 /** A question that the audience is likely to ask, with what the author can say to it. */
 export interface Challenge {
   key: string;
   name: ChallengeName;
+  /** 0 for the question that this audience presses hardest. */
+  rank: number;
   /** The sentence of the memo that invites it. */
   subject: string | null;
   /** The answer, or the closest facts when `isAnswered` is false. */
@@ -28,8 +30,14 @@ export interface Challenge {
   isAnswered: boolean;
 }
 
-/** The memo's sentences, which are already well worded, then the lines that it leaves out. */
-function collectStatements(memo: CheckedMemo, notes: string) {
+interface Sources {
+  /** The memo's sentences, without those that hold an invented figure or name. */
+  sentences: Statement[];
+  /** `sentences`, which are already well worded, then the lines of the notes that they leave out. */
+  statements: Statement[];
+}
+
+function collectSources(memo: CheckedMemo, notes: string): Sources {
   const { languages } = analyzeNotes(notes, memo.language);
   const inventionFlags = memo.flags.filter(isInventionFlag);
   const sentences = readMemoStatements(memo, languages).filter(
@@ -49,35 +57,52 @@ function collectStatements(memo: CheckedMemo, notes: string) {
   };
 }
 
-function findFacts(name: ChallengeName, subject: Statement | null, statements: Statement[]) {
+function findFacts(
+  name: ChallengeName,
+  subject: Statement | null,
+  { sentences, statements }: Sources,
+) {
   const { isAnswer, isAnswerAnywhere, isBackground } = CHALLENGE_RULES[name];
-  const related = subject ? findRelated(subject, statements, MIN_SHARED_STEM_SHARE) : [];
-  const answers = [
-    ...related.filter((statement) => isAnswer?.(statement)),
+  const related = subject ? findRelated(subject, statements) : [];
+  // Within one page, a single shared word is rarely a coincidence.
+  const relatedInMemo = subject ? findRelated(subject, sentences, MIN_LOOSE_SHARE) : [];
+  const answers = new Set([
+    ...[...related, ...relatedInMemo].filter((statement) => isAnswer?.(statement)),
     ...statements.filter((statement) => isAnswerAnywhere?.(statement)),
-  ];
-  const background = (
-    isBackground ? statements.filter(isBackground) : related.filter(hasAmount)
-  ).filter((statement) => statement !== subject);
-  const isAnswered = answers.length > 0;
-  const facts = isAnswered ? answers.slice(0, MAX_FACT_COUNT) : background.slice(0, 1);
+  ]);
+  const background = isBackground
+    ? statements.filter(isBackground)
+    : related.slice(1).filter(hasAmount);
+  const isAnswered = answers.size > 0;
+  const facts = isAnswered ? [...answers].slice(0, MAX_FACT_COUNT) : background.slice(0, 1);
   return { isAnswered, facts: facts.map(({ text }) => text) };
 }
 
-/** Every challenge that the memo invites from its audience, hardest first. */
+/** A sentence that answers the question within its own quote makes no tough question. */
+function findSubjects(name: ChallengeName, { sentences }: Sources): (Statement | null)[] {
+  const { isSubject, isAnswer, isAnswerAnywhere } = CHALLENGE_RULES[name];
+  if (!isSubject) return [null];
+  const answersItself = (sentence: Statement) =>
+    (isAnswer ?? isAnswerAnywhere)?.(sentence) &&
+    !findSecondPoint(sentence.text, sentence.languages);
+  return sentences
+    .filter((sentence) => isQuotable(sentence) && isSubject(sentence) && !answersItself(sentence))
+    .slice(0, MAX_SUBJECTS_PER_CHALLENGE);
+}
+
+/** Every challenge that the memo invites from its audience. */
 export function findChallenges(memo: CheckedMemo, notes: string): Challenge[] {
-  const { sentences, statements } = collectStatements(memo, notes);
+  const sources = collectSources(memo, notes);
   const names = new Set([...CHALLENGES_BY_FORMAT[detectFormat(memo)], ...GENERAL_CHALLENGES]);
-  return [...names].flatMap((name) => {
-    const { isSubject } = CHALLENGE_RULES[name];
-    const subjects = isSubject
-      ? sentences.filter(isSubject).slice(0, MAX_SUBJECTS_PER_CHALLENGE)
-      : [null];
-    return subjects.map((subject, index) => ({
-      key: `${name}:${index}`,
-      name,
-      subject: subject?.text ?? null,
-      ...findFacts(name, subject, statements),
-    }));
-  });
+  return [...names].flatMap((name, rank) =>
+    findSubjects(name, sources)
+      .map((subject, index) => ({
+        key: `${name}:${index}`,
+        name,
+        rank,
+        subject: subject?.text ?? null,
+        ...findFacts(name, subject, sources),
+      }))
+      .sort((left, right) => Number(right.isAnswered) - Number(left.isAnswered)),
+  );
 }

@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import { applyManualEdit, FLAG_REASONS, resolveFlag } from '../../checks';
+import { isUncoveredSection } from '../../formats';
+import { LANGUAGE_PACKS } from '../../languages';
 import type { LanguageModel } from '../../model';
 import { validateNotes } from '../../notes';
 import { type CheckedMemo, type Flag, SectionSchema, type Suggestion } from '../../records';
 import { generateValidated } from '../../tasks';
 import { appendAnswers, toSingleLine } from '../appendAnswers';
 import { quoteSubject } from '../quoteSubject';
-import { isUncoveredSection } from '../../formats';
 import { buildVersionCall, type VersionRequest } from '../request';
 import { planSuggestions } from './planSuggestions';
 import { fillReplacement } from './replacement';
@@ -52,11 +53,13 @@ function confirmAnswer(
   notes: string,
   { suggestion, answer = '' }: ApplyRequest,
 ): CheckedMemo {
-  const isSettled = ({ text, reason, location }: Flag) =>
-    location?.sectionIndex === suggestion.sectionIndex &&
-    (reason === FLAG_REASONS.noOwner
-      ? text.endsWith(suggestion.target) && /^\w+Owner/.test(suggestion.id)
-      : toSingleLine(answer).includes(text) && !suggestion.target.includes(text));
+  const { sectionIndex, target, replacement } = suggestion;
+  const addsOwner = replacement.includes(LANGUAGE_PACKS[memo.language].advice.factLabels.owner);
+  function isSettled({ text, reason, location }: Flag): boolean {
+    if (location?.sectionIndex !== sectionIndex) return false;
+    if (reason === FLAG_REASONS.noOwner) return addsOwner && text.endsWith(target);
+    return toSingleLine(answer).includes(text) && !target.includes(text);
+  }
   return memo.flags
     .filter(isSettled)
     .reduce((result, flag) => resolveFlag(result, flag, { action: 'confirm' }, notes), memo);
@@ -83,6 +86,9 @@ export async function applySuggestion(
   model: LanguageModel,
   request: ApplyRequest,
 ): Promise<ApplyResult> {
+  if (request.suggestion.question !== null && !request.answer?.trim()) {
+    throw new Error('answer must not be blank when suggestion.question is set.');
+  }
   const replacement = fillReplacement(request.suggestion, request.answer ?? '');
   const suggestion = { ...request.suggestion, replacement, applied: true };
   const notes = recordAnswer(request);

@@ -2,7 +2,7 @@ import { getCoverage } from '../../checks/overlap';
 import { LANGUAGE_PACKS } from '../../languages';
 import type { CheckedMemo } from '../../records';
 import { detectFormat, type FormatKey } from '../memoFormat';
-import { namesOwner } from '../owners';
+import { hasOwner } from '../owners';
 import {
   hasAmount,
   hasDeadline,
@@ -11,10 +11,9 @@ import {
   hasTopic,
   isAsk,
   isOwnerlessAction,
-  isRisk,
 } from '../predicates';
 import { findRelated, getPassage } from '../related';
-import { isMiss } from '../results';
+import { isOpenRisk } from '../results';
 import { getMemoRoles, type MemoStatement, readMemoStatements } from '../statements';
 
 export type CheckName =
@@ -49,6 +48,16 @@ function isInAskSection({ role }: MemoStatement): boolean {
   return role === 'ask' || role === 'recommendation';
 }
 
+/** Of several requests, the first that names a decision or money. */
+function findMainAsk(statements: MemoStatement[]): MemoStatement | undefined {
+  const asks = statements.filter(isAsk);
+  return (
+    asks.find((ask) => ask.cues.has('decision') || hasMoney(ask)) ??
+    asks[0] ??
+    statements.filter(isInAskSection).find(({ cues }) => cues.has('decision') || cues.has('action'))
+  );
+}
+
 /** Where the memo lists options, the amount that matters is the recommended option's cost. */
 function checkAmount(
   subject: MemoStatement,
@@ -80,11 +89,7 @@ function checkAsk(memo: CheckedMemo, allStatements: MemoStatement[]): Finding[] 
   const candidates = getMemoRoles(memo).includes('ask')
     ? statements.filter(isInAskSection)
     : statements;
-  const subject =
-    candidates.find(isAsk) ??
-    candidates
-      .filter(isInAskSection)
-      .find(({ cues }) => cues.has('decision') || cues.has('action'));
+  const subject = findMainAsk(candidates);
   if (!subject) {
     const isForInformation = statements.length < allStatements.length;
     return [{ checkName: isForInformation ? 'noRequest' : 'decision', isPassed: isForInformation }];
@@ -143,15 +148,12 @@ function checkRisks(memo: CheckedMemo, statements: MemoStatement[]): Finding[] {
   const checkedStatements = new Set<MemoStatement>();
   const riskSection = statements.filter(({ role }) => role === 'risk');
   // Elsewhere, a risk word mostly explains a result, as in "two deals slipped".
-  const risks =
-    riskSection.length > 0
-      ? riskSection.filter(isRisk)
-      : statements.filter((statement) => isRisk(statement) && !isMiss(statement));
+  const risks = (riskSection.length > 0 ? riskSection : statements).filter(isOpenRisk);
 
   for (const subject of [...risks, ...statements.filter(isOwnerlessAction)]) {
     if (checkedStatements.has(subject)) continue;
     getPassage(subject, statements).forEach((statement) => checkedStatements.add(statement));
-    const isPassed = findRelated(subject, statements).some(namesOwner);
+    const isPassed = hasOwner(subject, statements);
     findings.push({
       checkName: risks.includes(subject) ? 'riskOwner' : 'actionOwner',
       isPassed,

@@ -4,6 +4,7 @@ import { isUncoveredSection } from '../../formats';
 import { LANGUAGE_PACKS } from '../../languages';
 import type { CheckedMemo, Suggestion } from '../../records';
 import { splitSentences } from '../../text';
+import { detectFormat } from '../memoFormat';
 import { hasLabel } from '../predicates';
 import { findRelated } from '../related';
 import {
@@ -20,10 +21,11 @@ import { ANSWER_PLACEHOLDER, replaceTarget } from './replacement';
 const MAX_SUGGESTION_COUNT = 6;
 /** With no sentence to relate it to, a line must be one that a board needs. */
 const MIN_UNRELATED_LINE_IMPORTANCE = 4;
-const MIN_RESTATED_COVERAGE = 0.6;
+const MIN_RESTATED_COVERAGE = 0.8;
 
 /** A suggestion that is settled but for its wording. */
 export interface SuggestionPlan {
+  id: string;
   draft: Draft;
   buildSuggestion(wording: string): Suggestion;
 }
@@ -50,6 +52,7 @@ function appendSentence(target: string, sentence: string): string {
 
 function planSentence(anchor: Anchor, draft: Draft, replacesTarget = false): SuggestionPlan {
   return {
+    id: anchor.id,
     draft,
     buildSuggestion(sentence) {
       const replacement = replacesTarget ? sentence : appendSentence(anchor.target, sentence);
@@ -74,6 +77,7 @@ function planQuestion(
     ? appendSentence(anchor.target, `${factLabels[label]} ${ANSWER_PLACEHOLDER}.`)
     : `${anchor.target.replace(/\.$/, '')} (${ANSWER_PLACEHOLDER}).`;
   return {
+    id: anchor.id,
     draft: {
       kind: 'question',
       sourceTexts: finding.subject ? [fallback, anchor.target] : [],
@@ -158,7 +162,7 @@ export function planSuggestions(memo: CheckedMemo, notes: string): SuggestionPla
     if (plan && resolvesFinding(plan.buildSuggestion(plan.draft.fallback), memo)) return [plan];
 
     const plans = remedy.prompt ? [planQuestion(anchor, remedy.prompt, finding, memo)] : [];
-    if (finding.checkName !== 'decision') return plans;
+    if (finding.checkName !== 'decision' || detectFormat(memo) === 'decision-brief') return plans;
     const noRequestAnchor = { ...anchor, id: 'noRequest', text: NO_REQUEST_ADVICE };
     return [
       ...plans,
@@ -171,11 +175,6 @@ export function planSuggestions(memo: CheckedMemo, notes: string): SuggestionPla
     .filter(({ isPassed }) => !isPassed)
     .flatMap(planFinding)
     .sort((left, right) => needsAnswer(left) - needsAnswer(right))
-    .filter(
-      ({ draft, buildSuggestion }, index, plans) =>
-        plans.findIndex(
-          (other) => other.buildSuggestion('').id === buildSuggestion(draft.fallback).id,
-        ) === index,
-    )
+    .filter(({ id }, index, plans) => plans.findIndex((other) => other.id === id) === index)
     .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -16,9 +16,9 @@ export const advice: AdviceText = {
   topics: {
     assumption: 'assum* based_on',
     burn: 'burn* monthly_spend* profitable break_even breakeven cash_flow_positive',
-    cash: 'cash liquidity in_the_bank bank_balance balance_is balance_of reserves',
+    cash: 'cash liquidity in_the_bank balance reserves',
     cause: `because due_to caused cause driven_by owing_to thanks_to as_a_result reason* so_that
-      in_order_to blocked_on blocked_by`,
+      in_order_to`,
     commitment: 'promis* commit* owe owes owed agreed_to last_time said_*_would',
     consequence: `otherwise or_else or_we if_not if_we_don if_we_do_not if_we_wait without_it
       without_this ends expires runs_out`,
@@ -28,18 +28,20 @@ export const advice: AdviceText = {
     decider:
       'board committee council ceo cfo coo cto exco management leadership shareholders decides',
     dissent:
-      'disagree* objects objected objection* oppos* prefers voted_against is_against unanimous* all_agree* sceptic* skeptic*',
+      'disagree* objects objected objection* opposes oppose opposition is_opposed prefers voted_against is_against unanimous* all_agree* sceptic* skeptic*',
     example: 'example for_instance e_g when last_week yesterday',
-    forecast: 'forecast* expect* outlook guidance projected should_close aim* plan_to',
+    forecast: 'forecast* expect* outlook guidance projected aim* plan_to',
     funding:
       'funded funding financed financing paid_from from_reserves from_cash from_the_*_budget within_budget budgeted loan',
     impact: 'affect* impact* customers users orders people records downtime',
     meeting: 'with meeting meet seeing',
-    miss: 'missed miss below behind under_plan over_budget shortfall fell dropped declined lost deficit overrun*',
+    miss: `missed below behind under_plan over_budget shortfall fell dropped declined lost deficit
+      overran failed caused`,
     nextUpdate: 'next_update next_brief* next_report next_call update_at reconvene*',
     notice: 'notif* regulator* authorit* be_told inform informed disclos*',
     option: 'option* alternativ* instead do_nothing either',
     outcome: 'want_to goal aim outcome agree settle decide resolve',
+    period: 'quarter* year* month* week* w_c period fiscal',
     previous: `last_week last_month last_quarter last_year previous* prior yoy mom qoq year_on_year
       month_on_month up_from down_from from_*_to from_*_*_to up_*_on down_*_on grew`,
     recommendation: 'recommend* propos* prefer my_choice we_should go_with',
@@ -55,7 +57,7 @@ export const advice: AdviceText = {
       'on_track off_track at_risk on_schedule behind_schedule on_plan behind_plan ahead_of green amber',
     target: 'plan target* budget* forecast goal vs versus against',
     task: 'to will must should is_*ing has_to needs_to sends signs leads takes delivers',
-    trend: `grew grow* rose rising increas* improv* fell falling drop* declin* decreas* strong* weak*
+    trend: `grew grow* rose rising increas* improv* fell falling dropped declin* decreas* strong* weak*
       significant* substantial* higher lower high low better worse healthy is_up are_up is_down
       are_down were_up was_up were_down was_down ahead_of behind_plan many a_lot`,
   },
@@ -121,13 +123,14 @@ export const advice: AdviceText = {
   challenges: {
     alternatives: 'What else did you consider?',
     assumption: 'What if this assumption is wrong?',
+    benchmark: 'How does this compare with plan?',
     cause: 'Why did this happen?',
     commitment: 'When will this be done?',
     confirmation: 'When will you know for certain?',
     dissent: 'Who disagrees with you, and why?',
-    driver: 'What is really driving this?',
-    evidence: 'What evidence do you have for this?',
-    example: 'What exactly are you referring to?',
+    driver: 'What is driving this?',
+    evidence: 'Which figures support your conclusion?',
+    example: 'Where exactly did I fall short?',
     forecast: 'Why should we believe this?',
     funding: 'Where does the money come from?',
     impact: 'How bad is the damage so far?',
@@ -137,6 +140,7 @@ export const advice: AdviceText = {
     omission: 'What bad news is not in this memo?',
     owner: 'Who is accountable for this?',
     refusal: 'What happens if the answer is no?',
+    relevance: 'Why does this matter to us?',
     request: 'What exactly are you asking for?',
     response: 'What is being done about it, and by whom?',
     reversal: 'Can we undo this if it goes wrong?',

@@ -18,12 +18,13 @@ export type Topic =
   | 'impact'
   /** Precedes the other person in a meeting: "with". */
   | 'meeting'
-  /** A result that fell short: "below plan". */
+  /** Something that has already gone wrong: "below plan", "failed". */
   | 'miss'
   | 'nextUpdate'
   | 'notice'
   | 'option'
   | 'outcome'
+  | 'period'
   | 'previous'
   | 'recommendation'
   /** A date in words, which is not a figure: "tomorrow". */
@@ -90,6 +91,7 @@ export type FactName =
 export type ChallengeName =
   | 'alternatives'
   | 'assumption'
+  | 'benchmark'
   | 'cause'
   | 'commitment'
   | 'confirmation'
@@ -106,6 +108,7 @@ export type ChallengeName =
   | 'omission'
   | 'owner'
   | 'refusal'
+  | 'relevance'
   | 'request'
   | 'response'
   | 'reversal'
