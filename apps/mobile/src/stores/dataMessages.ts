@@ -1,8 +1,9 @@
 import { MAX_BACKUP_BYTES, type Library } from '@preread/core/backup';
 
 export const DATA_MESSAGES = {
-  exported: 'Backup file created. It holds all your notes, so keep it somewhere private.',
-  exportedPartly: "Backup file created, without the data that couldn't be read.",
+  exported: 'Backup sent to the share sheet. Check that the file was saved, and keep it private.',
+  exportedPartly:
+    "Backup sent to the share sheet, without the data that couldn't be read. Check that the file was saved.",
   exportFailed: "The backup file couldn't be created. Free up space on this phone and try again.",
   deleted: 'All data deleted.',
   deleteFailed: "Some data couldn't be deleted. Try again.",
