@@ -1,5 +1,5 @@
 import { diffArrays } from 'diff/lib/diff/array.js';
-import { getPassages } from '../checks/passages';
+import { getPassages } from '../checks';
 import { findFigures } from '../figures';
 import { analyzeNotes } from '../notes';
 import type { CheckedMemo, Language, MemoContent, Section } from '../records';

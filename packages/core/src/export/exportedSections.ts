@@ -1,4 +1,4 @@
-import { LIST_MARKER } from '../checks/passages';
+import { LIST_MARKER } from '../checks';
 import { LANGUAGE_PACKS } from '../languages';
 import type { CheckedMemo, Section } from '../records';
 

@@ -1,4 +1,4 @@
-import { LIST_MARKER } from '../checks/passages';
+import { LIST_MARKER } from '../checks';
 import { sliceSpan, type TextSpan } from '../text/textSpan';
 
 export interface Paragraph extends TextSpan {

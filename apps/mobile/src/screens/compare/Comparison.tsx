@@ -7,6 +7,7 @@ import { formatCount, formatQuantity } from '@/components/countLabels';
 import { Info, ShieldCheck, TriangleAlert } from '@/components/icons';
 import { RADIUS, SPACE } from '@/theme';
 import { PageCard } from '../memo/page/PageCard';
+import { preventLineBreaks } from '../memo/page/preventLineBreaks';
 import { ChangedText, useChangeStyles } from './ChangedText';
 
 function ComparisonNotice({ hasChanges, droppedFigures }: VersionComparison) {
@@ -19,7 +20,7 @@ function ComparisonNotice({ hasChanges, droppedFigures }: VersionComparison) {
       hue="orange"
       icon={TriangleAlert}
       message={`${formatQuantity(droppedFigures.length, 'figure')} dropped`}
-      detail={droppedFigures.join(' · ')}
+      detail={droppedFigures.map(preventLineBreaks).join(' · ')}
     />
   );
 }

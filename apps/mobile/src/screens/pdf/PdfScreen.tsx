@@ -2,7 +2,6 @@ import { buildPdfDocument, buildPdfHeader, getPaper } from '@preread/core/export
 import type { Flag, Memo, MemoVersion } from '@preread/core/records';
 import { useMemo, useState } from 'react';
 import { Button, Card, Group, ScrollScreen, TextField } from '@/components/common';
-import { formatQuantity } from '@/components/countLabels';
 import { Share } from '@/components/icons';
 import { useAppStore, useOpenMemo, useServices, useShowToast } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
@@ -40,7 +39,8 @@ function PdfForm({ memo, storedVersion }: { memo: Memo; storedVersion: MemoVersi
       footer={<Button icon={Share} label="Share PDF" isBusy={isSharing} onPress={sharePdf} />}
     >
       <FlagGroup
-        title={`${formatQuantity(version.flags.length, 'point')} to check first. The PDF lists any left open.`}
+        title="To check before you share"
+        footnote="Anything left open is listed at the end of the PDF."
         flags={version.flags}
         onOpenFlag={setOpenFlag}
       />

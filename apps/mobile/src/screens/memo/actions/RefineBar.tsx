@@ -57,5 +57,5 @@ export function RefineBar({ version, isDisabled, onSettled }: RefineBarProps) {
 }
 
 const styles = StyleSheet.create({
-  pills: { flexGrow: 1, justifyContent: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.sm },
+  pills: { flexGrow: 1, justifyContent: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
 });

@@ -4,6 +4,7 @@ import { AppText, Touchable } from '@/components/common';
 import { formatQuantity } from '@/components/countLabels';
 import { ChevronRight, ShieldCheck, TriangleAlert } from '@/components/icons';
 import { ICON_SIZE, RADIUS, SPACE, usePalette } from '@/theme';
+import { preventLineBreaks } from '../page/preventLineBreaks';
 
 const SOURCE_HINT = 'Tap a sentence for its source';
 
@@ -11,7 +12,7 @@ function describeChecks(matchedFigureCount: number, flagCount: number): string {
   const verb = matchedFigureCount === 1 ? 'matches' : 'match';
   const parts = [
     matchedFigureCount > 0 && `${formatQuantity(matchedFigureCount, 'figure')} ${verb} your notes`,
-    flagCount > 0 && `${flagCount} to check`,
+    flagCount > 0 && preventLineBreaks(`${flagCount} to check`),
   ];
   return parts.filter(Boolean).join(' · ') || 'Nothing to check';
 }

@@ -1,4 +1,4 @@
-import { findSourceLines } from '@preread/core/checks';
+import { findSourceLines, getPassages } from '@preread/core/checks';
 import { isUncoveredSection } from '@preread/core/formats';
 import type { CheckedMemo, MemoContent, TextLocation } from '@preread/core/records';
 import { splitSentences } from '@preread/core/text';
@@ -7,16 +7,16 @@ import { Check, FileText } from '@/components/icons';
 import type { TraceHandlers } from '../page/TracedParagraph';
 import { FlagGroup } from './FlagGroup';
 
-/** Each sentence of the body, with the text of the matched figures in it. */
-function listSentences({ sections }: MemoContent, figureLocations: readonly TextLocation[]) {
-  return sections.flatMap(({ body }, sectionIndex) => {
-    if (isUncoveredSection(body)) return [];
+/** Each sentence of the memo, with the text of the matched figures in it. */
+function listSentences(content: MemoContent, figureLocations: readonly TextLocation[]) {
+  return getPassages(content).flatMap(({ text, sectionIndex }) => {
+    if (isUncoveredSection(text)) return [];
     const locations = figureLocations.filter((location) => location.sectionIndex === sectionIndex);
-    return splitSentences(body).map((sentence) => ({
+    return splitSentences(text).map((sentence) => ({
       text: sentence.text,
       figures: locations
         .filter(({ start }) => sentence.start <= start && start < sentence.end)
-        .map(({ start, end }) => body.slice(start, end)),
+        .map(({ start, end }) => text.slice(start, end)),
     }));
   });
 }

@@ -37,7 +37,7 @@ function FlagActions({ flag: { location }, onCorrect, onAnswer }: FlagActionsPro
       {location && <Row icon={Pencil} label="Correct it" accessory={null} onPress={onCorrect} />}
       <Row
         icon={Check}
-        label="Confirm it"
+        label="Confirm as written"
         accessory={null}
         onPress={() => onAnswer({ action: 'confirm' })}
       />
@@ -75,20 +75,18 @@ export function FlagSheet({ flag, version, notes, onClose }: FlagSheetProps) {
     onClose();
   }
 
-  const footer = isCorrecting ? (
+  const correctionForm = isCorrecting && (
     <CorrectionForm
       flaggedText={flag.text}
       onDirtyChange={setIsDirty}
       onSubmit={(correction) => saveAnswer({ action: 'correct', correction })}
     />
-  ) : (
-    <FlagActions flag={flag} onCorrect={() => setIsCorrecting(true)} onAnswer={saveAnswer} />
   );
   return (
     <>
       <Sheet
         title="Check this"
-        footer={footer}
+        footer={correctionForm}
         onClose={isDirty ? () => setIsDiscardOpen(true) : onClose}
       >
         <Notice hue="orange" icon={TriangleAlert} message={flag.reason} />
@@ -96,6 +94,9 @@ export function FlagSheet({ flag, version, notes, onClose }: FlagSheetProps) {
           <MarkedText span={sentence} marks={flag.location ? [{ ...flag.location, flag }] : []} />
         </AppText>
         <SourceLines sentence={sentence.text} version={version} notes={notes} />
+        {!isCorrecting && (
+          <FlagActions flag={flag} onCorrect={() => setIsCorrecting(true)} onAnswer={saveAnswer} />
+        )}
       </Sheet>
       {isDiscardOpen && (
         <ConfirmationDialog

@@ -36,7 +36,7 @@ export function SourceLines({ sentence, version, notes }: SourceLinesProps) {
   if (lines.length === 0) {
     return (
       <AppText variant="detail" hue="grey">
-        {version.authoredSentences.includes(sentence)
+        {version.authoredSentences.some((authored) => authored.endsWith(sentence))
           ? 'You wrote this yourself. No line of your notes matches it.'
           : 'No line of your notes matches this wording.'}
       </AppText>

@@ -45,9 +45,15 @@ function VersionSwitcher({ version: { id, memoId } }: { version: MemoVersion }) 
 
 export function MemoBadges({ memo, version }: { memo: Memo; version: MemoVersion }) {
   const styles = useStyles();
+  // The author can choose another format after this version was written.
+  const hasCurrentFormat = version.sections.every(
+    ({ heading }, index) => heading === memo.headingsSnapshot[index],
+  );
   return (
     <View style={styles.badges}>
-      <Tag label={memo.formatName} {...getFormatAppearance(memo.formatKey)} />
+      {hasCurrentFormat && (
+        <Tag label={memo.formatName} icon={getFormatAppearance(memo.formatKey).icon} hue="grey" />
+      )}
       <Tag label={formatQuantity(version.wordCount, 'word')} hue="grey" />
       <VersionSwitcher version={version} />
     </View>
