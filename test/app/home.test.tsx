@@ -88,3 +88,10 @@ describe("the screen reader's Delete action", () => {
     expect(getCardTitles()).toEqual(['Lease', 'Runway']);
   });
 });
+
+test('deleting from read-only storage is refused with the cause', async () => {
+  services.keyValueStore.unreadableKeys.add('preread:templates');
+  await relaunchApp(services);
+  fireEvent(screen.getByRole('button', { name: /^Lease,/ }), 'longPress');
+  expect(screen.getByText(/can't be deleted while/)).toBeOnTheScreen();
+});

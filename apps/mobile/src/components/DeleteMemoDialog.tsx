@@ -1,6 +1,7 @@
 import type { Memo } from '@preread/core/records';
 import { useAppStore } from '@/hooks';
-import { ConfirmationDialog } from './common';
+import { selectIsReadOnly } from '@/stores';
+import { ConfirmationDialog, ErrorDialog } from './common';
 
 interface DeleteMemoDialogProps {
   memo: Memo;
@@ -10,6 +11,15 @@ interface DeleteMemoDialogProps {
 
 export function DeleteMemoDialog({ memo, onDeleted, onCancel }: DeleteMemoDialogProps) {
   const deleteMemo = useAppStore('library', (state) => state.deleteMemo);
+  const isReadOnly = useAppStore('storageHealth', selectIsReadOnly);
+  if (isReadOnly) {
+    return (
+      <ErrorDialog
+        message="A memo can't be deleted while some of your data can't be read."
+        onDismiss={onCancel}
+      />
+    );
+  }
   const contents = memo.status === 'draft' ? 'its notes' : 'its notes and every version';
   return (
     <ConfirmationDialog

@@ -2,8 +2,8 @@ import type { GenerationProgress, ModelTask } from '@preread/core/model';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement, useAppStore } from '@/hooks';
 import { TEXT_STYLES } from '@/theme';
-import { AppText, Button, Dialog, IconDisc, ProgressBar } from './common';
-import { CircleAlert, PenLine } from './icons';
+import { AppText, Button, Dialog, ErrorDialog, IconDisc, ProgressBar } from './common';
+import { PenLine } from './icons';
 
 const TASK_TITLES: Record<ModelTask, string> = {
   memo: 'Writing your memo',
@@ -57,19 +57,7 @@ function ProgressDialog({ task, progress }: { task: ModelTask; progress: Generat
 export function TaskOverlay() {
   const { activeTask, failure, dismissFailure } = useAppStore('generation', (state) => state);
   if (activeTask) return <ProgressDialog task={activeTask.task} progress={activeTask.progress} />;
-  if (!failure) return null;
-  return (
-    <Dialog
-      title={failure.message}
-      onDismiss={dismissFailure}
-      buttons={<Button variant="tinted" label="OK" onPress={dismissFailure} />}
-    >
-      <IconDisc icon={CircleAlert} hue="red" />
-      <AppText role="alert" variant="headline" isCentered>
-        {failure.message}
-      </AppText>
-    </Dialog>
-  );
+  return failure && <ErrorDialog message={failure.message} onDismiss={dismissFailure} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,3 +5,4 @@ export type { PurchaseOutcome, RestoreOutcome } from './entitlementStore';
 export type { TaskOutcome } from './generationState';
 export { selectCurrentVersion, selectMemo, selectVersions } from './libraryState';
 export { selectCanUseModel } from './modelStore';
+export { selectIsReadOnly } from './storageHealthStore';

@@ -24,6 +24,10 @@ export interface StorageHealthState {
   retryStorage(): Promise<void>;
 }
 
+export function selectIsReadOnly({ status }: StorageHealthState): boolean {
+  return status === 'unreadable' || status === 'newerFormat';
+}
+
 export function createStorageHealthStore(
   { database }: StoreContext,
   retryStorage: () => Promise<void>,

@@ -6,6 +6,7 @@ export * from './Chip';
 export * from './ConfirmationDialog';
 export * from './Dialog';
 export * from './EmptyView';
+export * from './ErrorDialog';
 export * from './FixedScreen';
 export * from './Group';
 export * from './IconButton';

@@ -1,6 +1,7 @@
 import { Button, EmptyView } from '@/components/common';
 import { FileText, Search } from '@/components/icons';
 import { useAppStore } from '@/hooks';
+import { selectIsReadOnly } from '@/stores';
 
 export function EmptyTimeline({
   hasMemos,
@@ -10,10 +11,7 @@ export function EmptyTimeline({
   onClearFilters(): void;
 }) {
   const isFullyLoaded = useAppStore('library', (state) => state.isFullyLoaded);
-  const isUnreadable = useAppStore(
-    'storageHealth',
-    ({ status }) => status === 'unreadable' || status === 'newerFormat',
-  );
+  const isUnreadable = useAppStore('storageHealth', selectIsReadOnly);
   // An unreadable library is not an empty one, and the storage notice explains it.
   if (isUnreadable) return null;
   if (!hasMemos) {
