@@ -2,6 +2,7 @@ import { findCue } from '../checks/clauses';
 import { capitalizeSentence } from '../checks/passages';
 
 import { LANGUAGE_PACKS } from '../languages';
+import { findCues } from '../notes';
 import type { Language } from '../records';
 import { getClauses } from './statements';
 import { startsWithTopic } from './topics';
@@ -34,10 +35,18 @@ function getOpening(text: string, languages: readonly Language[]): string {
   return `${text.slice(0, lastKeyword?.end ?? 0)}…`;
 }
 
+/** Drops "risk:" and "ask:", and keeps a label with meaning, such as "suspected:". */
+function removeLabel(text: string, language: Language): string {
+  return text.replace(LEADING_LABEL, (label) => {
+    const cues = findCues(label, [language]);
+    return cues.has('ask') || cues.has('risk') ? '' : label;
+  });
+}
+
 /** Puts the opening of `subject` before `question`: “Freight could rise 7%” – Who owns this risk? */
 export function quoteSubject(subject: string, question: string, language: Language): string {
   const [openingMark, closingMark] = LANGUAGE_PACKS[language].advice.quoteMarks;
-  const quote = getOpening(subject.replace(LEADING_LABEL, ''), [language]);
+  const quote = getOpening(removeLabel(subject, language), [language]);
   return `${openingMark}${capitalizeSentence(quote)}${closingMark} – ${question}`;
 }
 

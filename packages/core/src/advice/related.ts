@@ -1,5 +1,7 @@
+import { findSourceLines } from '../checks';
+import type { Language } from '../records';
 import { hasLabel, hasTopic, isAsk, isRisk } from './predicates';
-import type { Statement } from './statements';
+import type { NoteStatement, Statement } from './statements';
 
 const MAX_FOLLOW_UP_COUNT = 3;
 /** A statement with this few keywords, such as "Deadline 5 May", depends on the one before it. */
@@ -47,4 +49,18 @@ export function findRelated<S extends Statement>(
     .filter((statement) => getShare(statement) >= minShare)
     .sort((left, right) => getShare(right) - getShare(left));
   return [...new Set([...getPassage(subject, statements), ...matches])];
+}
+
+/** The lines of `notes` that a memo's `sentence` came from, and those related to them. */
+export function findRelatedLines(
+  sentence: string,
+  lines: readonly NoteStatement[],
+  notes: string,
+  language: Language,
+): NoteStatement[] {
+  const sourceTexts = findSourceLines(sentence, notes, language).map(({ content }) => content);
+  const sourceLines = sourceTexts.flatMap(
+    (content) => lines.find(({ text }) => text === content) ?? [],
+  );
+  return [...new Set(sourceLines.flatMap((line) => findRelated(line, lines)))];
 }

@@ -76,7 +76,9 @@ export const FACT_RULES: Record<Exclude<FactName, 'section'>, FactRule> = {
     statesFact: matchAny(matchTopic('target', 'previous'), hasFigurePair),
   },
   containment: { statesFact: matchTopic('containment') },
-  cost: { statesFact: hasMoney },
+  cost: {
+    statesFact: (statement) => hasMoney(statement) && !hasTopic(statement, 'revenue', 'cash'),
+  },
   counterpart: { statesFact: namesCounterpart },
   currency: { isSubject: matchAll(isRevenue, hasMoney), statesFact: matchFigure('money') },
   deadline: { isSubject: isAsk, statesFact: hasDeadline },

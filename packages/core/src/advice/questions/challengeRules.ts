@@ -22,16 +22,15 @@ import { isMiss, statesCause } from '../results';
 export interface ChallengeRule {
   /** Selects the sentences of the memo that invite the question. Absent: it is on the whole memo. */
   isSubject?: Predicate;
-  /** Recognises an answer among the statements related to the subject. */
-  isAnswer?: Predicate;
-  /** Recognises an answer anywhere in the notes. */
-  isAnswerAnywhere?: Predicate;
+  isAnswer: Predicate;
+  /** True when an answer need not share any words with the subject. */
+  isAnswerAnywhere?: boolean;
   /** Recognises, anywhere in the notes, the closest fact when there is no answer. */
   isBackground?: Predicate;
 }
 
 const isMainAsk: Predicate = (statement) =>
-  isAsk(statement) && statement.role !== 'summary' && statement.role !== 'context';
+  isAsk(statement) && !['summary', 'context', 'nextSteps'].includes(statement.role);
 
 const isForecast: Predicate = (statement) =>
   hasTopic(statement, 'forecast') &&
@@ -43,6 +42,11 @@ const isGoodResult: Predicate = (statement) =>
   hasTopic(statement, 'previous', 'trend') &&
   !isMiss(statement) &&
   !isRisk(statement);
+const isUncomparedResult: Predicate = (statement) =>
+  (isMetric(statement) || hasMoney(statement)) &&
+  ['summary', 'figures', 'other'].includes(statement.role) &&
+  !isAsk(statement) &&
+  !hasTopic(statement, 'target');
 const isUnconfirmed: Predicate = ({ cues }) => cues.has('caveat') || cues.has('uncertainty');
 const isDatedStep: Predicate = (statement) =>
   statement.role === 'nextSteps' && hasDeadline(statement) && !isForecast(statement);
@@ -52,17 +56,15 @@ const isResponse = matchAny(namesOwner, matchTopic('response'));
 export const CHALLENGE_RULES: Record<ChallengeName, ChallengeRule> = {
   alternatives: {
     isSubject: isMainAsk,
-    isAnswerAnywhere: (statement) =>
+    isAnswerAnywhere: true,
+    isAnswer: (statement) =>
       !isAsk(statement) &&
       hasTopic(statement, 'option') &&
       (statement.role === 'options' || hasMoney(statement)),
   },
   assumption: { isSubject: matchTopic('assumption'), isAnswer: matchTopic('consequence') },
   benchmark: {
-    isSubject: (statement) =>
-      hasAmount(statement) &&
-      ['summary', 'figures', 'other'].includes(statement.role) &&
-      !isAsk(statement),
+    isSubject: isUncomparedResult,
     isAnswer: matchAll(matchTopic('target'), hasAmount),
   },
   cause: {
@@ -74,10 +76,10 @@ export const CHALLENGE_RULES: Record<ChallengeName, ChallengeRule> = {
     isAnswer: hasDeadline,
   },
   confirmation: { isSubject: isUnconfirmed, isAnswer: matchAll(isResponse, hasDeadline) },
-  dissent: { isAnswerAnywhere: matchTopic('dissent') },
+  dissent: { isAnswer: matchTopic('dissent') },
   driver: { isSubject: isGoodResult, isAnswer: matchTopic('cause') },
-  evidence: { isAnswerAnywhere: isMetric },
-  example: { isAnswerAnywhere: ({ role }) => role === 'feedback' },
+  evidence: { isAnswer: isMetric },
+  example: { isAnswer: ({ role }) => role === 'feedback' },
   forecast: { isSubject: isForecast, isAnswer: matchTopic('assumption', 'cause') },
   funding: {
     isSubject: matchAll(isMainAsk, hasMoney),
@@ -85,24 +87,30 @@ export const CHALLENGE_RULES: Record<ChallengeName, ChallengeRule> = {
     isBackground: isCash,
   },
   impact: {
-    isAnswerAnywhere: (statement) =>
+    isAnswer: (statement) =>
       hasTopic(statement, 'impact') && hasAmount(statement) && !isAsk(statement),
   },
   justification: { isSubject: isMainAsk, isAnswer: matchTopic('cause') },
-  nextStep: { isAnswerAnywhere: isDatedStep },
-  notice: { isAnswerAnywhere: matchTopic('notice') },
+  nextStep: {
+    isAnswer: matchAny(
+      isDatedStep,
+      (statement) => statement.cues.has('action') && hasDeadline(statement),
+    ),
+  },
+  notice: { isAnswer: matchTopic('notice') },
   omission: {
-    isAnswerAnywhere: (statement) => !('sectionIndex' in statement) && isRisk(statement),
+    isAnswer: (statement) => !('sectionIndex' in statement) && isRisk(statement),
   },
   owner: { isSubject: isOwnerlessAction, isAnswer: namesOwner },
   refusal: { isSubject: isMainAsk, isAnswer: matchTopic('consequence') },
   relevance: { isSubject: (statement) => !isAsk(statement), isAnswer: matchTopic('consequence') },
-  request: { isAnswerAnywhere: (statement) => statement.role === 'ask' && isAsk(statement) },
+  request: { isAnswer: (statement) => statement.role === 'ask' && isAsk(statement) },
   response: { isSubject: isListedRisk, isAnswer: isResponse },
-  reversal: { isAnswerAnywhere: matchTopic('reversal') },
+  reversal: { isAnswer: matchTopic('reversal') },
   runway: {
     isSubject: isCash,
-    isAnswerAnywhere: matchAll(matchTopic('runway', 'burn'), hasAmount),
+    isAnswerAnywhere: true,
+    isAnswer: matchAll(matchTopic('runway', 'burn'), hasAmount),
   },
   slippage: { isSubject: isDatedStep, isAnswer: matchTopic('consequence') },
   worstCase: { isSubject: isListedRisk, isAnswer: matchAll(isRisk, matchFigure('money')) },

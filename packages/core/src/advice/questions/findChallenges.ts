@@ -6,7 +6,7 @@ import type { CheckedMemo } from '../../records';
 import { detectFormat } from '../memoFormat';
 import { hasAmount, isQuotable } from '../predicates';
 import { findSecondPoint } from '../quoteSubject';
-import { findRelated, MIN_LOOSE_SHARE } from '../related';
+import { findRelated, findRelatedLines, MIN_LOOSE_SHARE } from '../related';
 import { isInventionFlag } from '../request';
 import { readMemoStatements, readNoteStatements, type Statement } from '../statements';
 import { CHALLENGE_RULES, CHALLENGES_BY_FORMAT, GENERAL_CHALLENGES } from './challengeRules';
@@ -35,56 +35,66 @@ interface Sources {
   sentences: Statement[];
   /** `sentences`, which are already well worded, then the lines of the notes that they leave out. */
   statements: Statement[];
+  findLines(sentence: Statement): Statement[];
 }
 
 function collectSources(memo: CheckedMemo, notes: string): Sources {
-  const { languages } = analyzeNotes(notes, memo.language);
+  const { language } = memo;
   const inventionFlags = memo.flags.filter(isInventionFlag);
-  const sentences = readMemoStatements(memo, languages).filter(
+  const sentences = readMemoStatements(memo, analyzeNotes(notes, language).languages).filter(
     (sentence) => !inventionFlags.some((flag) => isInSentence(flag, sentence)),
   );
   const isStated = ({ stems }: Statement) =>
     sentences.some((sentence) => getCoverage(stems, sentence.stems) >= MIN_STATED_COVERAGE);
-  const omittedLines = readNoteStatements(notes, memo.language).filter(
-    (line) => line.importance >= MIN_LINE_IMPORTANCE && !line.text.endsWith('?') && !isStated(line),
-  );
+  const lines = readNoteStatements(notes, language);
+  const omittedLines = lines
+    .filter(
+      (line) =>
+        line.importance >= MIN_LINE_IMPORTANCE && !line.text.endsWith('?') && !isStated(line),
+    )
+    .sort((left, right) => right.importance - left.importance);
   return {
     sentences,
-    statements: [
-      ...sentences,
-      ...omittedLines.sort((left, right) => right.importance - left.importance),
-    ],
+    statements: [...sentences, ...omittedLines],
+    findLines: ({ text }) => findRelatedLines(text, lines, notes, language),
   };
 }
 
-function findFacts(
+function findAnswers(
   name: ChallengeName,
   subject: Statement | null,
-  { sentences, statements }: Sources,
-) {
-  const { isAnswer, isAnswerAnywhere, isBackground } = CHALLENGE_RULES[name];
-  const related = subject ? findRelated(subject, statements) : [];
+  sources: Sources,
+): Statement[] {
+  const { isAnswer, isAnswerAnywhere } = CHALLENGE_RULES[name];
+  if (!subject || isAnswerAnywhere) return sources.statements.filter(isAnswer);
   // Within one page, a single shared word is rarely a coincidence.
-  const relatedInMemo = subject ? findRelated(subject, sentences, MIN_LOOSE_SHARE) : [];
-  const answers = new Set([
-    ...[...related, ...relatedInMemo].filter((statement) => isAnswer?.(statement)),
-    ...statements.filter((statement) => isAnswerAnywhere?.(statement)),
-  ]);
-  const background = isBackground
-    ? statements.filter(isBackground)
-    : related.slice(1).filter(hasAmount);
-  const isAnswered = answers.size > 0;
-  const facts = isAnswered ? [...answers].slice(0, MAX_FACT_COUNT) : background.slice(0, 1);
-  return { isAnswered, facts: facts.map(({ text }) => text) };
+  const sentences = findRelated(subject, sources.sentences, MIN_LOOSE_SHARE).filter(isAnswer);
+  return sentences.length > 0 ? sentences : sources.findLines(subject).filter(isAnswer);
+}
+
+function findBackground(
+  name: ChallengeName,
+  subject: Statement | null,
+  { statements }: Sources,
+): Statement | undefined {
+  const { isBackground } = CHALLENGE_RULES[name];
+  if (isBackground) return statements.find(isBackground);
+  return subject ? findRelated(subject, statements).slice(1).find(hasAmount) : undefined;
+}
+
+function findFacts(name: ChallengeName, subject: Statement | null, sources: Sources) {
+  const answers = findAnswers(name, subject, sources).slice(0, MAX_FACT_COUNT);
+  if (answers.length > 0) return { isAnswered: true, facts: answers.map(({ text }) => text) };
+  const background = findBackground(name, subject, sources);
+  return { isAnswered: false, facts: background ? [background.text] : [] };
 }
 
 /** A sentence that answers the question within its own quote makes no tough question. */
 function findSubjects(name: ChallengeName, { sentences }: Sources): (Statement | null)[] {
-  const { isSubject, isAnswer, isAnswerAnywhere } = CHALLENGE_RULES[name];
+  const { isSubject, isAnswer } = CHALLENGE_RULES[name];
   if (!isSubject) return [null];
   const answersItself = (sentence: Statement) =>
-    (isAnswer ?? isAnswerAnywhere)?.(sentence) &&
-    !findSecondPoint(sentence.text, sentence.languages);
+    isAnswer(sentence) && !findSecondPoint(sentence.text, sentence.languages);
   return sentences
     .filter((sentence) => isQuotable(sentence) && isSubject(sentence) && !answersItself(sentence))
     .slice(0, MAX_SUBJECTS_PER_CHALLENGE);

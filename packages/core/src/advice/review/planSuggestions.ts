@@ -1,4 +1,3 @@
-import { findSourceLines } from '../../checks';
 import { getCoverage } from '../../checks/overlap';
 import { isUncoveredSection } from '../../formats';
 import { LANGUAGE_PACKS } from '../../languages';
@@ -6,7 +5,7 @@ import type { CheckedMemo, Suggestion } from '../../records';
 import { splitSentences } from '../../text';
 import { detectFormat } from '../memoFormat';
 import { hasLabel } from '../predicates';
-import { findRelated } from '../related';
+import { findRelatedLines } from '../related';
 import {
   getMemoRoles,
   type NoteStatement,
@@ -115,18 +114,10 @@ export function planSuggestions(memo: CheckedMemo, notes: string): SuggestionPla
   const lines = readNoteStatements(notes, memo.language);
 
   function findCandidateLines({ subject }: Finding): NoteStatement[] {
-    if (!subject) {
-      const importantLines = lines.filter(
-        ({ importance }) => importance >= MIN_UNRELATED_LINE_IMPORTANCE,
-      );
-      return importantLines.sort((left, right) => right.importance - left.importance);
-    }
-    const sourceTexts = findSourceLines(subject.text, notes, memo.language).map(
-      ({ content }) => content,
-    );
+    if (subject) return findRelatedLines(subject.text, lines, notes, memo.language);
     return lines
-      .filter(({ text }) => sourceTexts.includes(text))
-      .flatMap((line) => findRelated(line, lines));
+      .filter(({ importance }) => importance >= MIN_UNRELATED_LINE_IMPORTANCE)
+      .sort((left, right) => right.importance - left.importance);
   }
 
   function planFromNotes(

@@ -36,7 +36,7 @@ export const advice: AdviceText = {
     impact: 'affect* impact* customers users orders people records downtime',
     meeting: 'with meeting meet seeing',
     miss: `missed below behind under_plan over_budget shortfall fell dropped declined lost deficit
-      overran failed caused`,
+      overran failed caused miss gap variance`,
     nextUpdate: 'next_update next_brief* next_report next_call update_at reconvene*',
     notice: 'notif* regulator* authorit* be_told inform informed disclos*',
     option: 'option* alternativ* instead do_nothing either',
