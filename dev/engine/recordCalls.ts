@@ -1,7 +1,7 @@
 import { type Engine, isModelError } from '@preread/core/model';
 import { countTextTokens, getInputText } from './tokenizer';
 
-export interface RecordedCall {
+interface RecordedCall {
   inputTokens: number;
   outputTokens: number;
 }

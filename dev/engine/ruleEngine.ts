@@ -24,7 +24,7 @@ const DEFAULT_OPTIONS: RuleEngineOptions = {
 const MAX_DETERMINISTIC_TEMPERATURE = 0.3;
 
 /** Formats one text per slot as the request asks: as JSON, or as plain text with markers. */
-export function formatReply(slotTexts: readonly string[], { fields }: EngineRequest): string {
+function formatReply(slotTexts: readonly string[], { fields }: EngineRequest): string {
   if (!fields) {
     const rows = slotTexts.map((text, index) => `[${getSlotName(index)}] ${text}`);
     return [...rows, END_MARKER].join('\n');

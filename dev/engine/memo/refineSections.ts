@@ -42,9 +42,9 @@ function readSections({ blocks, slots, language }: ParsedPrompt): Statement[][] 
 
 /** Keeps the memo's own line breaks. */
 function formatSection(section: readonly Statement[]): string {
-  const segments = section.map(
-    ({ text, followsPreviousLine }) => (followsPreviousLine ? ' ' : '\n') + text,
-  );
+  const segments = section
+    .filter(({ text }) => text !== '')
+    .map(({ text, followsPreviousLine }) => (followsPreviousLine ? ' ' : '\n') + text);
   return segments.join('').trim();
 }
 
@@ -86,14 +86,27 @@ function removeOpeningWord({ text, language }: Statement): string {
   return pattern.test(text) ? capitalizeSentence(text.replace(pattern, '')) : text;
 }
 
-/** Shortens the wording and keeps every statement. */
+function removeWeakestStatement(sections: readonly Statement[][]): number {
+  const removableStatements = sections
+    .flatMap((section) => section.slice(1))
+    .filter(({ cues }) => !ESSENTIAL_CUES.some((cue) => cues.has(cue)));
+  return rewriteStatements(sortByScore(removableStatements).slice(-1), () => '');
+}
+
+/** Tries each way to shorten the memo in turn, from the one that loses least. */
 export function tightenSections(prompt: ParsedPrompt): string[] {
   const sections = readSections(prompt);
-  const changeCount =
-    rewriteEnglish(sections, CONCISE_REWRITES) +
-    rewriteStatements(sections.flat(), removeOpeningWord);
-  if (changeCount === 0)
-    rewriteStatements(sections.flat(), (statement) => removeAside(statement, false));
+  const statements = sections.flat();
+  const strategies = [
+    () =>
+      rewriteEnglish(sections, CONCISE_REWRITES) + rewriteStatements(statements, removeOpeningWord),
+    () => rewriteStatements(statements, (statement) => removeAside(statement, false)),
+    () => removeWeakestStatement(sections),
+    () => rewriteStatements(statements, (statement) => removeAside(statement, true)),
+  ];
+  for (const shorten of strategies) {
+    if (shorten() > 0) break;
+  }
   return sections.map(formatSection);
 }
 
@@ -103,7 +116,9 @@ export function halveSections(prompt: ParsedPrompt): string[] {
   rewriteEnglish(sections, CONCISE_REWRITES);
   const maxWords = prompt.slots.reduce((wordCount, slot) => wordCount + (slot.maxWords ?? 0), 0);
   const isTooLong = () => countWords(sections.map(formatSection).join(' ')) > maxWords;
-  const weakestFirst = sortByScore(sections.flat()).reverse();
+  const weakestFirst = sections
+    .flat()
+    .sort((a, b) => a.score / a.wordCount - b.score / b.wordCount);
   for (const statement of weakestFirst) {
     const section = sections.find((candidate) => candidate.includes(statement)) ?? [];
     if (section.length > 1 && isTooLong()) section.splice(section.indexOf(statement), 1);
@@ -125,12 +140,11 @@ function addLeadIn(statement: Statement | undefined, kind: LeadIn): void {
 export function raiseRegister(prompt: ParsedPrompt): string[] {
   const sections = readSections(prompt);
   if (rewriteEnglish(sections, FORMAL_REWRITES) === 0) {
-    const askIndex = getSlotRoles(prompt.slots).indexOf('ask');
-    if (askIndex !== 0) addLeadIn(sections[0]?.[0], 'forInformation');
-    addLeadIn(
-      sections[askIndex]?.find(({ cues }) => cues.has('ask')),
-      'forDecision',
-    );
+    const askSection = sections[getSlotRoles(prompt.slots).indexOf('ask')];
+    const ask = askSection?.find(({ cues }) => cues.has('ask'));
+    const opening = sections[0]?.[0];
+    addLeadIn(ask, 'forDecision');
+    if (opening !== ask) addLeadIn(opening, 'forInformation');
   }
   return sections.map(formatSection);
 }

@@ -21,7 +21,7 @@ const MAX_STATEMENT_COUNT = 24;
 const MAX_SECTION_STATEMENTS = 8;
 /** Each further statement in a section needs a higher score, up to this one. */
 const STRONG_SCORE = 3;
-const MAX_EXCERPT_LENGTH = 120;
+const EXCERPT_PATTERN = /^.{1,100}(?= |$)|^.{100}/u;
 
 function isCorrectedLater(statement: Statement, statements: readonly Statement[]): boolean {
   return statements.some(
@@ -130,7 +130,7 @@ export function writeDraft({ blocks, slots, language }: ParsedPrompt, variant: n
   const sections = fillSections(statements, sectionSlots);
   if (sections.flat().length === 0) {
     const notesText = statements.map(({ text }) => text).join(' ');
-    const excerpt = tidySentence(notesText.slice(0, MAX_EXCERPT_LENGTH), language);
+    const excerpt = tidySentence(EXCERPT_PATTERN.exec(notesText)?.[0] ?? '', language);
     return slots.map((_, index) => [excerpt.slice(0, -1), excerpt][index] ?? '');
   }
 

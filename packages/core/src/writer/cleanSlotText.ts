@@ -7,7 +7,7 @@ import { normalizeWords } from './replyFaults';
 import type { Slot } from './taskContext';
 
 const CODE_FENCE_PATTERN = /`{3,}\w*/g;
-const ROW_PREFIX_PATTERN = /^\s*(?:#+|>) +/;
+const ROW_PREFIX_PATTERN = /^\s*(?:#+(?: s\d+)?|>) +/;
 const LABEL_PREFIX_PATTERN = /^([^:|]{1,70})[:|][*_\s]*/;
 
 function hasContent(text: string): boolean {

@@ -69,7 +69,7 @@ export async function draftMemo(run: WriterRun, selection: Selection): Promise<M
 
   const title = parseTitle(titleText);
   const bodies = trimToWordLimit(
-    removeHalfSentences(sectionTexts, language).map(
+    removeHalfSentences(sectionTexts, notes, language).map(
       (body) => body || getUncoveredSectionText(language),
     ),
     TARGET_WORD_COUNT - countWords(title),

@@ -2,8 +2,9 @@ import { createRuleEngine, recordCalls } from '../../../../dev/engine';
 import { buildLongNotes } from '../../../../dev/samples';
 import { createScriptedEngine } from '../../../../test/support/scriptedEngine';
 import { BOARD_NOTES, getMemoText, writeTestMemo } from '../../../../test/support/writeTestMemo';
+import { askCoach, askToughQuestions, reviewMemo } from '../advice';
 import { ModelError } from '../model';
-import { INSTRUCTIONS } from '.';
+import { createWriter, INSTRUCTIONS } from '.';
 
 const PLANTED_LINES = [
   'the insurer must have our answer by 9 March at the latest',
@@ -115,12 +116,15 @@ describe('with 40,000 characters and 12 long headings', () => {
     ['a token counter', {}],
     ['no token counter', { countTokens: async () => null }],
   ])('and %s', (_, overrides) => {
-    test.each(Object.keys(NOTES))('every memo task fits the window on %s', async (kind) => {
+    test.each(Object.keys(NOTES))('every task fits the window on %s', async (kind) => {
       const engine = recordCalls({ ...createRuleEngine(), ...overrides });
       const request = { notes: NOTES[kind], headings, language: 'de', formatKey: 'custom' };
       const currentMemo = await writeTestMemo(engine, request);
       for (const task of ['tighten', 'raise', 'risks', 'halve', 'regenerate']) {
         await writeTestMemo(engine, { ...request, task, currentMemo });
+      }
+      for (const runTask of [askCoach, reviewMemo, askToughQuestions]) {
+        await runTask(createWriter(engine), { ...request, currentMemo });
       }
       const tokenCounts = engine.calls.map((call) => call.inputTokens + call.outputTokens);
       expect(Math.max(...tokenCounts)).toBeLessThanOrEqual(4096);

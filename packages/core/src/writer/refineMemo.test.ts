@@ -55,6 +55,32 @@ test('Sharpen risks fills an uncovered risk section from the notes', async () =>
   expect(memo.sections[3].body).toContain('renews in June');
 });
 
+test('Sharpen risks makes no call when neither the memo nor the notes hold a risk', async () => {
+  const notes = 'revenue 4.2M in the quarter\ncash 11.8M';
+  const currentMemo = await writeTestMemo(createRuleEngine(), { notes });
+  const engine = createScriptedEngine();
+  await writeTestMemo(engine, { notes, task: 'risks', currentMemo });
+  expect(engine.requests).toEqual([]);
+});
+
+test('a hand edit without a full stop is not taken for a half sentence', async () => {
+  const body = 'The chair has seen this. Discuss with the auditor';
+  const currentMemo = editSummary(await writeBoardMemo({ 2: '', 3: '', 4: '', 5: '' }), body);
+  const engine = createScriptedEngine([buildPlainReply([body])]);
+  expect((await writeTestMemo(engine, { task: 'raise', currentMemo })).sections[0].body).toBe(body);
+});
+
+test("an echo of a section's heading is removed", async () => {
+  const engine = createScriptedEngine([
+    buildPlainReply(['## s1 Summary\n> Revenue was 4.2M.', '', '', '', '']),
+  ]);
+  const memo = await writeTestMemo(engine, {
+    task: 'tighten',
+    currentMemo: await writeBoardMemo(),
+  });
+  expect(memo.sections[0].body).toBe('Revenue was 4.2M.');
+});
+
 test('an empty slot keeps its section', async () => {
   const engine = createScriptedEngine([buildPlainReply(['Revenue was 4.2M.', '', '', '', ''])]);
   const memo = await writeTestMemo(engine, {

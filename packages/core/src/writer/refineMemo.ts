@@ -9,7 +9,7 @@ import { fillSlots } from './fillSlots';
 import { removeHalfSentences } from './halfSentences';
 import { INSTRUCTIONS } from './instructions';
 import { splitIntoPassages } from './passages';
-import { shortenLabel } from './planPrompt';
+import { getSourceText, shortenLabel } from './planPrompt';
 import { getSlotName } from './promptFormat';
 import { buildRiskNotesBlock, findRiskSectionIndexes } from './riskSources';
 import type { SlotRequest } from './taskContext';
@@ -24,26 +24,45 @@ interface Passage {
   sectionIndex: number;
   label: string;
   text: string;
+  maxWords: number;
 }
 
 /** Leaves room for a reply half as long again as the passages. */
 const BATCH_WINDOW_SHARE = 0.28;
 const MIN_PASSAGE_WORDS = 6;
-const WORD_LIMITS: Record<RewriteTask, (wordCount: number) => number> = {
-  tighten: (wordCount) => wordCount * 0.85,
-  raise: (wordCount) => wordCount * 1.1 + 5,
-  risks: (wordCount) => wordCount + 50,
-  halve: (wordCount) => wordCount * 0.45,
-};
+
+function hasText(body: string): boolean {
+  return countWords(body) > 0 && !isUncoveredSection(body);
+}
+
+function getWordLimit(task: RewriteTask, wordCount: number, memo: CheckedMemo): number {
+  switch (task) {
+    case 'tighten':
+      return wordCount * 0.85;
+    case 'raise':
+      return wordCount * 1.1 + 5;
+    case 'risks':
+      return wordCount + 50;
+    case 'halve': {
+      // The title and the uncovered sections stay, so the other sections must lose their half too.
+      const bodies = memo.sections.map(({ body }) => body).filter(hasText);
+      return wordCount * (1 - memo.wordCount / 2 / countWords(bodies.join('\n')));
+    }
+  }
+}
 
 function getPassages(task: RewriteTask, run: WriterRun, memo: CheckedMemo, maxTokens: number) {
   const riskIndexes = task === 'risks' ? findRiskSectionIndexes(run, memo) : null;
   return memo.sections.flatMap(({ heading, body }, sectionIndex): Passage[] => {
-    const hasText = countWords(body) > 0 && !isUncoveredSection(body);
-    const isRewritten = riskIndexes ? riskIndexes.includes(sectionIndex) : hasText;
+    const isRewritten = riskIndexes ? riskIndexes.includes(sectionIndex) : hasText(body);
     if (!isRewritten) return [];
-    const texts = hasText ? splitIntoPassages(body, maxTokens) : [''];
-    return texts.map((text) => ({ sectionIndex, label: shortenLabel(heading), text }));
+    const texts = hasText(body) ? splitIntoPassages(body, maxTokens) : [''];
+    return texts.map((text) => ({
+      sectionIndex,
+      label: shortenLabel(heading),
+      text,
+      maxWords: Math.max(MIN_PASSAGE_WORDS, Math.floor(getWordLimit(task, countWords(text), memo))),
+    }));
   });
 }
 
@@ -52,15 +71,13 @@ function buildRewriteRequest(task: RewriteTask, run: WriterRun, batch: Passage[]
     const rows = text.split('\n').filter((row) => row.trim() !== '');
     return rows.map((row) => ({ text: row, heading: `${getSlotName(index)} ${label}` }));
   });
-  const getWordLimit = ({ text }: Passage) =>
-    Math.max(MIN_PASSAGE_WORDS, Math.floor(WORD_LIMITS[task](countWords(text))));
   // A model that ignores a lower limit must still have room to finish.
   const getWordReserve = (passage: Passage) =>
-    Math.max(getWordLimit(passage), countWords(passage.text)) * 1.2;
+    Math.max(passage.maxWords, countWords(passage.text)) * 1.2;
   return {
     instructions: INSTRUCTIONS[task],
     blocks: [{ label: LANGUAGE_PACKS[run.language].prompts.memoLabel, lines }],
-    slots: batch.map((passage) => ({ label: passage.label, maxWords: getWordLimit(passage) })),
+    slots: batch.map(({ label, maxWords }) => ({ label, maxWords })),
     maxWords: batch.reduce((wordCount, passage) => wordCount + getWordReserve(passage), 0),
   };
 }
@@ -84,9 +101,10 @@ async function rewritePassages(task: RewriteTask, run: WriterRun, memo: CheckedM
     const range = { start: batchIndex / batches.length, end: (batchIndex + 1) / batches.length };
     const slotTexts = await fillSlots(run, { ...request, blocks }, range);
     const isReplyEmpty = slotTexts.every((text) => text === '');
-    if (isReplyEmpty && batch.some(({ text }) => text !== ''))
+    if (isReplyEmpty && batch.some(({ text }) => text !== '')) {
       throw new ModelError('invalidOutput');
-    const texts = removeHalfSentences(slotTexts, run.language);
+    }
+    const texts = removeHalfSentences(slotTexts, getSourceText({ blocks }), run.language);
     // An empty slot keeps its passage, so that no text is lost.
     rewrittenPassages.push(
       ...batch.map((passage, index) => ({ ...passage, text: texts[index] || passage.text.trim() })),
