@@ -9,6 +9,7 @@ export type FigureKind =
   | 'time'
   | 'period'
   | 'ordinal'
+  | 'fraction'
   | 'identifier';
 
 export interface Figure extends TextSpan {

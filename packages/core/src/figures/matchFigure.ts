@@ -23,10 +23,10 @@ const SHORT_LOWER_CASE_WORD = /^\p{Ll}{1,3}$/u;
 function isCredible(source: ParsedFigure, figure: ParsedFigure): boolean {
   if (!source.doubt && !figure.doubt) return true;
   if (source.noun && source.noun === figure.noun) return true;
-  const isCalendarWord = source.kind === 'date' || source.kind === 'period';
+  const needsNoun = source.kind === 'quantity' || source.kind === 'ordinal';
   return (
     !figure.doubt &&
-    isCalendarWord &&
+    !needsNoun &&
     (source.text === figure.text || !SHORT_LOWER_CASE_WORD.test(source.text))
   );
 }
@@ -48,13 +48,26 @@ function mentionsRate(sentence: string, rate: string, languages: readonly Langua
   );
 }
 
+/** A negative "(0.8M)" in the notes supports "(0.8M)" after any word in the memo. */
+function findAccountingSources(
+  { key, text }: ParsedFigure,
+  sentence: string,
+  index: FigureIndex,
+): Source[] {
+  const enclosedText = `(${text})`;
+  const negatives = (sentence.includes(enclosedText) && index.sourcesByKey.get(`-${key}`)) || [];
+  return negatives
+    .filter((source) => source.text === enclosedText)
+    .map((source) => ({ ...source, text }));
+}
+
 function findSources(figure: ParsedFigure, sentence: string, index: FigureIndex): Source[] {
   const keepsRate = ({ rate }: ParsedFigure) =>
     !rate || (figure.rate ? figure.rate === rate : mentionsRate(sentence, rate, index.languages));
-  const sources: Source[] = [];
+  const sources = findAccountingSources(figure, sentence, index);
   for (const key of [figure.key, ...(figure.otherKeys ?? [])]) {
     for (const source of index.sourcesByKey.get(key) ?? []) {
-      if (sources.length === MAX_SOURCE_COUNT) return sources;
+      if (sources.length >= MAX_SOURCE_COUNT) return sources;
       // Two second readings prove nothing: both figures may have their first meaning.
       if (key !== figure.key && key !== source.figure.key) continue;
       if (
@@ -103,9 +116,10 @@ export function matchFigure(
 
   const partMatches = figure.parts?.flatMap((part) => matchFigure(part, sentence, index)) ?? [];
   const foundPartCount = partMatches.filter(({ sources }) => sources.length > 0).length;
-  if (foundPartCount > 0 && foundPartCount === partMatches.length) return partMatches;
-
   const sources = findSources(figure, sentence, index);
+  const isCopied = sources.some(({ text }) => text === figure.text);
+  if (!isCopied && foundPartCount > 0 && foundPartCount === partMatches.length) return partMatches;
+
   if (sources.length > 0) {
     const isOrdinaryWord =
       figure.doubt === 'article' ||

@@ -3,13 +3,19 @@ import { findSpanAt } from '../notes/spans';
 import { foldText, splitSentences, type TextSpan } from '../text';
 import type { ParsedFigure } from './figure';
 import { memoizeByIndex, type FigureIndex } from './figureIndex';
-import { createLabeler, getDimension, type Label } from './labels';
+import { getDimension, labelFigure, type Label } from './labels';
 import type { FigureMatch } from './matchFigure';
 
 const MIN_PREFIX_LENGTH = 3;
 /** A word that labels more figures than this identifies none of them. */
 const MAX_RIVAL_COUNT = 12;
 const MAX_UNEXPLAINED_WORD_COUNT = 2;
+
+/** Another figure of the notes, which the memo may be describing. */
+interface Rival {
+  noun?: string;
+  label: Label;
+}
 
 /** Prefixes count, so that "rev" matches "revenue". */
 function includesWord(words: string[], word: string): boolean {
@@ -40,27 +46,32 @@ function describesRival(memo: Label, own: Label, rival: Label): boolean {
   );
 }
 
-function listSubjectKeys(figure: ParsedFigure, words: string[]): Set<string> {
-  return new Set(
-    words.map((word) => `${getDimension(figure)} ${word.slice(0, MIN_PREFIX_LENGTH)}`),
-  );
+function listPrefixes(words: string[]): Set<string> {
+  return new Set(words.map((word) => word.slice(0, MIN_PREFIX_LENGTH)));
 }
 
-function labelNotes({ text, languages, figures }: FigureIndex) {
-  const labelFigure = createLabeler(languages);
-  const sentences = splitSentences(text);
-  const labels = new Map<ParsedFigure, Label>();
-  for (const figure of figures) {
-    labels.set(figure, labelFigure(figure, figures, findSpanAt(sentences, figure.start) ?? figure));
-  }
-  const labelsBySubject = groupBy(labels, ([figure, { subject }]) =>
-    listSubjectKeys(figure, subject),
-  );
-  return { labelFigure, labels, labelsBySubject };
-}
-
-const getLabeledNotes = memoizeByIndex(labelNotes);
+const getNotesSentences = memoizeByIndex(({ text }) => splitSentences(text));
 const getFoldedNotes = memoizeByIndex(({ text }) => foldText(text));
+const getRivalCache = memoizeByIndex((): Record<string, Map<string, Rival[]>> => ({}));
+
+function labelSource(figure: ParsedFigure, index: FigureIndex): Label {
+  const sentence = findSpanAt(getNotesSentences(index), figure.start) ?? figure;
+  return labelFigure(figure, index.figures, sentence, index.languages);
+}
+
+/** Lists the notes' figures of `dimension` whose subject shares a prefix with `words`. */
+function listRivals(dimension: string, words: string[], index: FigureIndex): Rival[] {
+  const rivalsByPrefix = (getRivalCache(index)[dimension] ??= groupBy(
+    index.figures
+      .filter((figure) => getDimension(figure) === dimension)
+      .map((figure) => ({ noun: figure.noun, label: labelSource(figure, index) })),
+    ({ label }) => listPrefixes(label.subject),
+  ));
+  return [...listPrefixes(words)]
+    .map((prefix) => rivalsByPrefix.get(prefix) ?? [])
+    .filter((rivals) => rivals.length <= MAX_RIVAL_COUNT)
+    .flat();
+}
 
 /** Whether `sentence` says of a true figure what the notes say of another figure. */
 export function isMisplaced(
@@ -69,22 +80,21 @@ export function isMisplaced(
   sentence: TextSpan,
   index: FigureIndex,
 ): boolean {
-  const notes = getLabeledNotes(index);
-  const memoLabel = notes.labelFigure(figure, memoFigures, sentence);
+  const memoLabel = labelFigure(figure, memoFigures, sentence, index.languages);
   // A limit or a change shares its subject with the level, as in "leverage must stay below 3.5x".
   if (memoLabel.isChange || (figure.bound && figure.bound.direction !== 'about')) return false;
 
-  const countsSameNoun = (other: ParsedFigure) =>
-    !figure.unit && Boolean(figure.noun) && other.noun === figure.noun;
-  const keepsNoun = sources.some((source) => countsSameNoun(source.figure));
-  const rivals = [...listSubjectKeys(figure, memoLabel.context)]
-    .map((key) => notes.labelsBySubject.get(key) ?? [])
-    .filter((group) => group.length <= MAX_RIVAL_COUNT)
-    .flat()
-    .filter(([rival]) => !keepsNoun || countsSameNoun(rival));
-  const ownLabels = sources.map((source) => notes.labels.get(source.figure));
-  const hasRival = rivals.some(([, rivalLabel]) =>
-    ownLabels.every((ownLabel) => ownLabel && describesRival(memoLabel, ownLabel, rivalLabel)),
-  );
+  const ownLabels: Label[] = [];
+  for (const source of sources) {
+    const label = labelSource(source.figure, index);
+    if (subtractWords(label.subject, memoLabel.context).length === 0) return false;
+    ownLabels.push(label);
+  }
+
+  const { noun, unit } = figure;
+  const keepsNoun = !unit && noun && sources.some((source) => source.figure.noun === noun);
+  const hasRival = listRivals(getDimension(figure), memoLabel.subject, index)
+    .filter((rival) => !keepsNoun || rival.noun === noun)
+    .some((rival) => ownLabels.every((own) => describesRival(memoLabel, own, rival.label)));
   return hasRival && !getFoldedNotes(index).includes(foldText(sentence.text).replace(/\.$/, ''));
 }

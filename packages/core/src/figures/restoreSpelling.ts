@@ -94,13 +94,11 @@ export function restoreSpelling(
 ): TextSpan {
   const { start, end, articleStart } = match.figure;
   const spelling = findDroppedSymbol(match) + chooseSpelling(match, sentence, language);
+  if (spelling === match.figure.text) return match.figure;
   const precedesDot = sentence.text.charAt(end - sentence.start) === '.';
   return {
     text: precedesDot ? spelling.replace(/\.$/, '') : spelling,
-    start:
-      spelling !== match.figure.text && TAKES_NO_ARTICLE.test(spelling)
-        ? (articleStart ?? start)
-        : start,
+    start: TAKES_NO_ARTICLE.test(spelling) ? (articleStart ?? start) : start,
     end,
   };
 }

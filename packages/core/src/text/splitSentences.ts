@@ -37,8 +37,9 @@ export function isFullStop(text: string, dotIndex: number): boolean {
 
   const unit = word.replace(/^[\d.]+/, '');
   if (!words.figureAbbreviations.has(unit.toLowerCase())) return true;
-  if (words.nounLeaders.has(unit))
+  if (words.nounLeaders.has(unit)) {
     return words.openers.has(nextWord.toLowerCase()) && UPPER_CASE_START.test(nextWord);
+  }
   return UPPER_CASE_START.test(nextWord) && !words.currencies.has(nextWord.toLowerCase());
 }
 

@@ -2,7 +2,7 @@ import type { TextSpan } from '../../text';
 import type { ParsedFigure } from '../figure';
 import { readCurrency, readMeasure, type Measure } from './amountSuffix';
 import { shiftDecimal } from './decimal';
-import { isYear, readNumber } from './number';
+import { readNumber } from './number';
 import type { Match, TokenStream } from './tokenStream';
 
 export interface Quantity {
@@ -29,8 +29,7 @@ function skipMinus(stream: TokenStream, index: number): number {
   const previous = stream.getToken(index - 1);
   const { text, gap } = stream.getToken(index);
   const minus = stream.matchTerm(index, 'minus');
-  const isSubtraction = previous.type === 'number' && gap !== 'lineBreak' && !isYear(previous.text);
-  if (minus) return isSubtraction && !stream.isAttached(minus.next) ? index : minus.next;
+  if (minus) return minus.next;
   const isSign =
     text === '-' &&
     stream.isAttached(index + 1) &&
@@ -68,7 +67,7 @@ function getDoubt(stream: TokenStream, number: Match, measure: Measure): Match['
   const isHyphenatedWord =
     stream.getToken(number.next).gap === 'hyphen' &&
     stream.getToken(number.next - 1).type === 'word';
-  return isHyphenatedWord ? 'lookalike' : number.doubt;
+  return isHyphenatedWord && Number(number.value) <= 2 ? 'lookalike' : number.doubt;
 }
 
 function listOtherKeys(stream: TokenStream, quantity: Quantity, suffix: string): string[] {
@@ -81,71 +80,48 @@ function listOtherKeys(stream: TokenStream, quantity: Quantity, suffix: string):
   return hasWholeMark ? [formatQuantity({ ...quantity, unit: localCurrency })] : [];
 }
 
-/** Reads [sign] [currency] [sign] number [scale] [currency or unit], and "$(0.8)M" or "(3)%". */
+/** In "$5 day rate" and "EUR 5 USD 6", only a scale can follow the number. */
+function readMeasureAfterPrefix(stream: TokenStream, index: number, prefix: Measure): Measure {
+  const measure = readMeasure(stream, index);
+  const exponent = measure.exponent + prefix.exponent;
+  if (measure.kind === 'money' && stream.getToken(measure.next).type !== 'number') {
+    return { ...measure, exponent };
+  }
+  return {
+    ...prefix,
+    exponent,
+    next: measure.unit ? stream.skipTerm(index, 'scale') : measure.next,
+  };
+}
+
+/** Reads [sign] [currency] [sign] number [scale] [currency or unit]. */
 export function readAmount(stream: TokenStream, first: number): Amount | null {
   const afterSign = skipMinus(stream, first);
   const prefix = readCurrencyPrefix(stream, afterSign);
   const afterPrefix = prefix?.next ?? afterSign;
-  const opener = stream.isAttached(afterPrefix + 1) ? stream.getToken(afterPrefix).text : '';
-  const hasOpener = opener === '(' || (prefix !== null && (opener === '-' || opener === '−'));
-  const numberIndex = hasOpener ? afterPrefix + 1 : afterPrefix;
+  const hasInnerSign =
+    prefix !== null &&
+    ['-', '−'].includes(stream.getToken(afterPrefix).text) &&
+    stream.isAttached(afterPrefix + 1);
+  const numberIndex = hasInnerSign ? afterPrefix + 1 : afterPrefix;
   const isInWords = stream.getToken(numberIndex).type === 'word';
-  if (isInWords && (prefix || hasOpener || stream.getToken(first).text === '-')) return null;
+  if (isInWords && (prefix || stream.getToken(first).text === '-')) return null;
   const number = readNumber(stream, numberIndex);
   if (!number) return null;
 
-  const afterNumber =
-    opener === '(' ? stream.skipSymbol(number.next, ')') : skipWholeMark(stream, number.next);
-  const measure = readMeasure(stream, afterNumber);
-  // In "$5 day rate" and "EUR 5 USD 6", what follows the number is not its unit.
-  const isForeignUnit =
-    prefix &&
-    measure.unit &&
-    (measure.kind !== 'money' || stream.getToken(measure.next).type === 'number');
-  let next = isForeignUnit ? stream.skipTerm(afterNumber, 'scale') : measure.next;
-  if (opener === '(') {
-    const isClosed = afterNumber > number.next;
-    if (!isClosed && stream.isAttached(next, ')') && stream.isAttached(afterPrefix) && prefix)
-      next += 1;
-    else if (!isClosed || !(prefix || (next > afterNumber && stream.isAttached(afterNumber))))
-      return null;
-  }
-
-  const quantity = {
-    isNegative: afterSign > first || hasOpener,
-    decimal: number.value,
-    exponent: measure.exponent + (prefix?.exponent ?? 0),
-    unit: prefix && (isForeignUnit || !measure.unit) ? prefix.unit : measure.unit,
-  };
-  const kind = prefix ? 'money' : measure.kind;
+  const afterNumber = skipWholeMark(stream, number.next);
+  const measure = prefix
+    ? readMeasureAfterPrefix(stream, afterNumber, prefix)
+    : readMeasure(stream, afterNumber);
+  const { kind, unit, exponent, next } = measure;
+  const isNegative = afterSign > first || hasInnerSign;
+  const quantity = { isNegative, decimal: number.value, exponent, unit };
   const suffix = next > number.next ? stream.getSpan(number.next, next).text : '';
   return Object.assign(stream.createFigure(kind, formatQuantity(quantity), first, next), {
     quantity,
-    unit: quantity.unit,
+    unit,
     numeral: stream.getSpan(numberIndex, number.next),
     doubt: getDoubt(stream, number, measure),
     otherKeys: listOtherKeys(stream, quantity, suffix),
   });
-}
-
-/** Reads "EBITDA (0.8M)" as negative. After other words, parentheses only enclose an aside. */
-export function readAccountingAmount(stream: TokenStream, first: number): ParsedFigure | null {
-  if (stream.getToken(first).text !== '(') return null;
-  const leader =
-    stream.matchTerm(first - 1, 'accountingLeader') ?? stream.matchTerm(first - 1, 'reportingWord');
-  const amount = leader && readAmount(stream, first + 1);
-  if (!amount || !stream.isAttached(amount.next, ')')) return null;
-  if (
-    amount.quantity.isNegative ||
-    amount.kind === 'duration' ||
-    amount.doubt ||
-    isYear(amount.text)
-  )
-    return null;
-  const key = formatQuantity({ ...amount.quantity, isNegative: true });
-  return {
-    ...stream.createFigure(amount.kind, key, first, amount.next + 1),
-    unit: amount.unit,
-    parts: [amount],
-  };
 }

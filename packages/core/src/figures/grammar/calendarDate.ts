@@ -80,24 +80,32 @@ function readDayFirstDate(stream: TokenStream, first: number): CalendarDate | nu
   return monthIndex === lastDay.next ? { ...date, doubt: month.doubt } : date;
 }
 
+/** Reads the day of "March 14". "March 14%" and "in March 14 people left" have none. */
+function readDaysAfterMonth(stream: TokenStream, monthIndex: number, month: Match): Match[] {
+  const article = stream.matchTerm(month.next, 'ordinalArticle');
+  const dayIndex = article && readOrdinal(stream, article.next) ? article.next : month.next;
+  const expectsDay =
+    stream.vocabulary.lexicon.allowsMonthFirst &&
+    stream.getToken(dayIndex).type === 'number' &&
+    !stream.matchTerm(monthIndex - 1, 'wholeMonthLeader');
+  const isDay = ({ next }: Match, allowsNextWord: boolean) =>
+    (allowsNextWord || stream.getToken(next).type !== 'word') &&
+    !(stream.isAttached(next, ':') && stream.isAttached(next + 1)) &&
+    stream.getToken(next).text !== '000' &&
+    endsBareNumber(stream, next);
+
+  const [day, lastDay] = readDays(stream, dayIndex);
+  if (!day || !isDay(day, expectsDay)) return [];
+  return lastDay && isDay(lastDay, expectsDay && stream.isAttached(day.next))
+    ? [day, lastDay]
+    : [day];
+}
+
 function readMonthFirstDate(stream: TokenStream, first: number): CalendarDate | null {
   const month = stream.matchTerm(first, 'month');
   if (!month) return null;
   const { allowsMonthFirst } = stream.vocabulary.lexicon;
-  const article = stream.matchTerm(month.next, 'ordinalArticle');
-  const dayIndex = article && readOrdinal(stream, article.next) ? article.next : month.next;
-  const expectsDay =
-    allowsMonthFirst &&
-    stream.getToken(dayIndex).type === 'number' &&
-    !stream.matchTerm(first - 1, 'wholeMonthLeader');
-  const days = readDays(stream, dayIndex).filter(({ next }, position) => {
-    const isLastWord = stream.getToken(next).type !== 'word';
-    const isDay = isLastWord || (expectsDay && (position === 0 || stream.isAttached(next - 1)));
-    const beginsTime = stream.isAttached(next, ':') && stream.isAttached(next + 1);
-    return (
-      isDay && !beginsTime && endsBareNumber(stream, next) && stream.getToken(next).text !== '000'
-    );
-  });
+  const days = readDaysAfterMonth(stream, first, month);
   const date = buildDate(stream, month, days, days.at(-1)?.next ?? month.next);
   // French "sept" and Portuguese "dez" are numbers unless a year follows.
   if (!date.year && stream.matchTerm(first, 'cardinal')?.isNative) return null;

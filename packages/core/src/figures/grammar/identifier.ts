@@ -3,6 +3,7 @@ import { endsBareNumber } from './amountSuffix';
 import { skipDigitChain } from './numericDate';
 import type { TokenStream } from './tokenStream';
 
+const MULTIPLIER = /^x\d+$/;
 const ACRONYM = /^\p{Lu}+$/u;
 
 export function formatIdentifierKey(text: string): string {
@@ -32,7 +33,7 @@ export function readIdentifier(stream: TokenStream, first: number): ParsedFigure
   let text = isHyphenated ? token.text + stream.getToken(first + 2).text : token.text;
   let next = isHyphenated ? first + 3 : first + 1;
   for (; stream.continuesWord(next); next += 1) text += stream.getToken(next).text;
-  return /\p{N}/u.test(text)
-    ? stream.createFigure('identifier', formatIdentifierKey(text), first, next)
-    : null;
+  if (!/\p{N}/u.test(text)) return null;
+  const identifier = stream.createFigure('identifier', formatIdentifierKey(text), first, next);
+  return MULTIPLIER.test(text) ? { ...identifier, otherKeys: [text.slice(1)] } : identifier;
 }

@@ -17,6 +17,9 @@ interface NumberWord extends Omit<Match, 'value'> {
   values: number[];
 }
 
+/** The conjunction before a value: a word in "treinta y dos", an infix in "vierundzwanzig". */
+type Joint = 'none' | 'word' | 'infix';
+
 function splitCompound(stream: TokenStream, word: string): number[] | null {
   if (word.length < MIN_COMPOUND_LENGTH || word.length > MAX_COMPOUND_LENGTH) return null;
   const { compoundPatterns, terms } = stream.vocabulary;
@@ -50,25 +53,32 @@ function readNumberWord(stream: TokenStream, index: number, isFirst: boolean): N
 function multiplySum({ total, group, lastScale }: Sum, scale: number): Sum | null {
   if (scale === 100) return group < 100 ? { total, group: (group || 1) * 100, lastScale } : null;
   if (scale === lastScale) return null;
-  const product = scale > lastScale ? (total + group) * scale : total + (group || 1) * scale;
-  return Number.isSafeInteger(product) ? { total: product, group: 0, lastScale: scale } : null;
+  // A larger scale multiplies all that precedes it, as in "dos mil millones".
+  const product =
+    scale > lastScale
+      ? { total: (total + group) * scale, group: 0, lastScale: lastScale * scale }
+      : { total: total + (group || 1) * scale, group: 0, lastScale: scale };
+  return Number.isSafeInteger(product.total) ? product : null;
 }
 
 /** Returns null when `value` cannot continue the number, as the "three" of "two three" cannot. */
-function addValue(sum: Sum, value: number, allowsUnitsFirst: boolean): Sum | null {
+function addValue(sum: Sum, value: number, joint: Joint): Sum | null {
   const { total, group, lastScale } = sum;
   if (value >= 100 && Number.isInteger(Math.log10(value))) return multiplySum(sum, value);
   if (value === HALF && total > 0 && group === 0) return { ...sum, total: total + lastScale / 2 };
-  const isYear = total === 0 && group === 20 && value >= 10 && value <= 30;
+  // "Twenty twenty-seven" is a year, and "twenty and thirty" is two numbers.
+  const isYear = total === 0 && group === 20 && value >= 10 && value <= 30 && joint === 'none';
   if (isYear) return { ...sum, group: 2000 + value };
 
   const tens = group % 100;
+  // French counts on from 60 and 80, as in "soixante-quinze".
+  const unitsLimit = tens === 60 || tens === 80 ? 20 : 10;
   const isValid =
     group === 0 ||
     (value === HALF && Number.isInteger(group)) ||
     (tens === 0 && value < 100) ||
-    (tens >= 20 && tens % 10 === 0 && value < (tens === 60 || tens === 80 ? 20 : 10)) ||
-    (allowsUnitsFirst && tens < 10 && value >= 20 && value < 100);
+    (tens >= 20 && tens % 10 === 0 && value < unitsLimit) ||
+    (joint === 'infix' && tens < 10 && value >= 20 && value < 100);
   return isValid ? { ...sum, group: group + value } : null;
 }
 
@@ -76,23 +86,24 @@ function readInteger(stream: TokenStream, first: number): Match | null {
   let match: Match | null = null;
   let matchBeforeConjunction: Match | null = null;
   let sum: Sum | null = { total: 0, group: 0, lastScale: Infinity };
-  let previousValue = AND;
+  let joint: Joint = 'none';
 
   let word = readNumberWord(stream, first, true);
-  for (; word; word = readNumberWord(stream, word.next, false)) {
+  for (; word && match?.value !== '0'; word = readNumberWord(stream, word.next, false)) {
     for (const value of word.values) {
-      const followsConjunction = previousValue === AND;
-      if (previousValue === 0 || (value === AND && followsConjunction)) return match;
-      if (value === AND) matchBeforeConjunction = match;
-      else if (match && (value === 0 || (followsConjunction && sum.group === 20 && value > 9)))
-        return match;
-      else sum = addValue(sum, value, followsConjunction && word.values.length > 1);
+      if (value === AND) {
+        if (joint !== 'none' || sum.total + sum.group === 0) return match;
+        joint = word.values.length > 1 ? 'infix' : 'word';
+        matchBeforeConjunction = match;
+        continue;
+      }
+      sum = match && value === 0 ? null : addValue(sum, value, joint);
       // In "two million and three million", "three" begins the second number.
       if (!sum) return value >= 100 ? (matchBeforeConjunction ?? match) : match;
-      previousValue = value;
+      joint = 'none';
     }
-    if (previousValue === AND) continue;
-    const value = sum.total + sum.group;
+    if (joint !== 'none') continue;
+    const value: number = sum.total + sum.group;
     const doubt: Match['doubt'] = match ? undefined : word.doubt;
     match = { value: String(value), next: word.next, doubt: value === HALF ? 'article' : doubt };
   }

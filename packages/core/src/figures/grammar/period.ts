@@ -6,15 +6,27 @@ import type { Match, TokenStream } from './tokenStream';
 
 const PERIOD_COUNTS: Record<string, number> = { Q: 4, H: 2, W: 53 };
 
+function createPeriod(
+  stream: TokenStream,
+  value: string,
+  first: number,
+  next: number,
+): ParsedFigure {
+  return stream.createFigure('period', `period ${value}`, first, next);
+}
+
+function getFullYear(stream: TokenStream, index: number): string {
+  return stream.getToken(index).text.replace(/^\d\d$/, '20$&');
+}
+
 /** Reads "2027" or "27", and "2026/27" or "2026-2027" as "2026/2027". */
 function readYears(stream: TokenStream, index: number): Match | null {
-  const getYear = (yearIndex: number) => stream.getToken(yearIndex).text.replace(/^\d\d$/, '20$&');
-  const year = getYear(index);
+  const year = getFullYear(stream, index);
   if (!isYear(year)) return null;
   const followingYear = String(Number(year) + 1);
   const isJoined = stream.isAttached(index + 1, '/') || stream.isAttached(index + 1, '-');
   const years =
-    isJoined && getYear(index + 2) === followingYear
+    isJoined && getFullYear(stream, index + 2) === followingYear
       ? { value: `${year}/${followingYear}`, next: index + 3 }
       : { value: year, next: index + 1 };
   return endsBareNumber(stream, years.next) ? years : null;
@@ -44,8 +56,9 @@ function readNumberFirstPeriod(stream: TokenStream, first: number): Match | null
   const ordinal = readOrdinal(stream, first);
   const number = ordinal ?? readSmallInteger(stream, first, 1, 4);
   const name = number && stream.matchTerm(number.next, 'period');
-  if (!name || name.value === 'W' || Number(number.value) > (PERIOD_COUNTS[name.value] ?? 0))
+  if (!name || name.value === 'W' || Number(number.value) > (PERIOD_COUNTS[name.value] ?? 0)) {
     return null;
+  }
   const isLetter = stream.getToken(number.next).text.length === 1;
   const isValid = ordinal
     ? !isLetter
@@ -68,8 +81,6 @@ function readPeriodYear(stream: TokenStream, index: number): Match | null {
 
 /** Reads a quarter, half year or week with its optional year, a fiscal year, or "2026/27". */
 export function readPeriod(stream: TokenStream, first: number): ParsedFigure | null {
-  const createPeriod = (value: string, next: number, index = first) =>
-    stream.createFigure('period', `period ${value}`, index, next);
   const fiscalYear = readFiscalYear(stream, first);
   const years = isYear(stream.getToken(first).text) ? readYears(stream, first) : null;
   const leadingYear = fiscalYear ?? years;
@@ -78,17 +89,18 @@ export function readPeriod(stream: TokenStream, first: number): ParsedFigure | n
     readNameFirstPeriod(stream, periodIndex) ?? readNumberFirstPeriod(stream, periodIndex);
 
   if (!period) {
-    if (years?.value.includes('/')) return createPeriod(years.value, years.next);
-    return fiscalYear && createPeriod(fiscalYear.value, fiscalYear.next);
+    if (years?.value.includes('/')) return createPeriod(stream, years.value, first, years.next);
+    return fiscalYear && createPeriod(stream, fiscalYear.value, first, fiscalYear.next);
   }
   const trailingYear = readPeriodYear(stream, period.next);
-  if (leadingYear && trailingYear)
-    return fiscalYear && createPeriod(fiscalYear.value, fiscalYear.next);
+  if (leadingYear && trailingYear) {
+    return fiscalYear && createPeriod(stream, fiscalYear.value, first, fiscalYear.next);
+  }
   const year = leadingYear ?? trailingYear;
-  const withoutYear = createPeriod(period.value, period.next, periodIndex);
+  const withoutYear = createPeriod(stream, period.value, periodIndex, period.next);
   if (!year) return { ...withoutYear, unit: period.value.charAt(0), doubt: period.doubt };
   return {
-    ...createPeriod(`${period.value} ${year.value}`, (trailingYear ?? period).next),
+    ...createPeriod(stream, `${period.value} ${year.value}`, first, (trailingYear ?? period).next),
     shortForms: [withoutYear],
   };
 }

@@ -16,7 +16,7 @@ function readConnector(
 ): { type: Connector; next: number } | null {
   const arrow = stream.matchTerm(index, 'arrow');
   if (arrow) return { type: 'change', next: arrow.next };
-  if (stream.getToken(index).text === '-') {
+  if (['-', '−'].includes(stream.getToken(index).text)) {
     const { gap } = stream.getToken(index);
     if (gap === 'none') return { type: 'hyphen', next: index + 1 };
     return gap === 'lineBreak' || stream.isAttached(index + 1)
@@ -32,6 +32,15 @@ function readConnector(
 
 function haveSimilarSize(left: number, right: number): boolean {
   return left === 0 || Math.max(left / right, right / left) <= MAX_END_FACTOR;
+}
+
+function canFormRange(low: Amount, high: Amount): boolean {
+  if (low.doubt === 'article' || high.doubt === 'article') return false;
+  if (low.unit && high.unit && low.unit !== high.unit) return false;
+  if (isYear(low.text) !== isYear(high.text)) return false;
+  if (low.numeral.end === low.end) return true;
+  // "4.2M - 3%" and "5% to 40 customers" are two figures each.
+  return high.numeral.text !== high.text && (high.kind === 'money' || high.kind === low.kind);
 }
 
 /** Gives `end` the scale and unit that it shares with `otherEnd`, as in "$4-5M". */
@@ -59,17 +68,10 @@ export function readRange(
 ): ParsedFigure | null {
   const connector = readConnector(stream, low.next, lowIndex, lowIndex > first);
   const high = connector && readAmount(stream, connector.next);
-  if (!high || stream.continuesWord(high.next) || [low.doubt, high.doubt].includes('article'))
-    return null;
-  if (low.unit && high.unit && low.unit !== high.unit) return null;
-  if (stream.matchTerm(high.next, 'month') || isYear(low.text) !== isYear(high.text)) return null;
+  if (!high || stream.continuesWord(high.next) || stream.matchTerm(high.next, 'month')) return null;
+  if (!canFormRange(low, high)) return null;
 
   const isLowOpen = low.numeral.end === low.end;
-  if (
-    !isLowOpen &&
-    (high.numeral.text === high.text || (high.kind !== 'money' && high.kind !== low.kind))
-  )
-    return null;
   const isSimilar = haveSimilarSize(Number(low.quantity.decimal), Number(high.quantity.decimal));
   const isLoose = connector.type === 'dash' || connector.type === 'to';
   if (isLoose && isLowOpen && !isSimilar) return null;

@@ -1,5 +1,6 @@
 import type { ParsedFigure } from '../figure';
-import { readAccountingAmount, readAmount, type Amount } from './amount';
+import { readAccountingAmount } from './accountingAmount';
+import { readAmount, type Amount } from './amount';
 import { formatDateKey, readDate } from './date';
 import { formatIdentifierKey, readDigitChain, readIdentifier } from './identifier';
 import { readOrdinal, readSmallInteger } from './number';
@@ -38,6 +39,20 @@ function readOrdinalFigure(stream: TokenStream, first: number): ParsedFigure | n
   return {
     ...stream.createFigure('ordinal', `ordinal ${ordinal.value}`, first, ordinal.next),
     doubt: ordinal.doubt,
+  };
+}
+
+/** Reads "a third" or "half", but not in "a third option" or "half a million". */
+function readFraction(stream: TokenStream, first: number): ParsedFigure | null {
+  const fraction = stream.matchTerm(first, 'fraction');
+  if (!fraction || (readAmount(stream, first)?.next ?? first) > fraction.next) return null;
+  const { value, next, doubt } = fraction;
+  const precedesNoun =
+    stream.getToken(next).type === 'word' && !stream.matchTerm(next, 'ratioConnector');
+  return {
+    ...stream.createFigure('fraction', value, first, next),
+    otherKeys: value === '1/2' ? ['50 %'] : [],
+    doubt: precedesNoun ? doubt : undefined,
   };
 }
 
@@ -87,6 +102,7 @@ const READERS = [
   readListNumber,
   readDigitChain,
   readAccountingAmount,
+  readFraction,
   readAmounts,
   readOrdinalFigure,
   readIdentifier,
@@ -99,8 +115,9 @@ export function readFigure(stream: TokenStream, first: number): ParsedFigure | n
     if (
       figure &&
       (!stream.continuesWord(figure.next) || stream.matchTerm(figure.next, 'countSuffix'))
-    )
+    ) {
       return figure;
+    }
   }
   return null;
 }

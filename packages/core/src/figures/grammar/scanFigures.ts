@@ -12,6 +12,7 @@ const NEGATION_DISTANCES = [1, 2, 3];
 const OPENING_ROLES = new Set<Role>([
   'cardinal',
   'ordinal',
+  'fraction',
   'currency',
   'month',
   'weekday',
@@ -20,7 +21,6 @@ const OPENING_ROLES = new Set<Role>([
   'minus',
   'rangeBetween',
   'clockPrefix',
-  'idiom',
 ]);
 
 interface ScanResult {
@@ -34,9 +34,14 @@ interface ScanResult {
 function canBeginFigure(stream: TokenStream, index: number): boolean {
   const { type, text } = stream.getToken(index);
   if (type === 'number' || type === 'url' || text === '(') return true;
+  // "A week" is a figure, and "a plan" is not.
+  const precedesUnknownWord =
+    stream.getToken(index + 1).type === 'word' && !stream.termsByToken[index + 1];
+  if (text.length === 1 && precedesUnknownWord) return false;
   const terms = stream.termsByToken[index];
-  if (terms?.some(({ role }) => OPENING_ROLES.has(role)) || stream.continuesWord(index + 1))
+  if (terms?.some(({ role }) => OPENING_ROLES.has(role)) || stream.continuesWord(index + 1)) {
     return true;
+  }
   return stream.vocabulary.compoundPatterns.length > 0 && readNumberWords(stream, index) !== null;
 }
 
@@ -44,17 +49,16 @@ function readBound(stream: TokenStream, index: number): (Bound & { next: number 
   const match = stream.matchTerm(index, 'bound');
   if (!match) return null;
   const { type, text, gap } = stream.getToken(index);
+  // "C4" is a name, although "c. 4" is an approximation.
+  if (text.length === 1 && stream.continuesWord(index + 1)) return null;
   // ">" also marks a Markdown quote and ends an arrow.
   const isQuote = gap === 'lineBreak' && !stream.isAttached(match.next);
-  if (text === '>' && (isQuote || /[-=>\d]$/.test(stream.getToken(index - 1).text))) return null;
-  const isNegated = NEGATION_DISTANCES.some((distance) =>
-    stream.matchTerm(index - distance, 'negation'),
-  );
-  return {
-    direction: isNegated ? 'about' : match.value,
-    symbol: type === 'symbol' && !isNegated ? stream.getSpan(index, match.next).text : null,
-    next: match.next,
-  };
+  const isUncertain =
+    (text === '>' && (isQuote || /[-=>\d]$/.test(stream.getToken(index - 1).text))) ||
+    NEGATION_DISTANCES.some((distance) => stream.matchTerm(index - distance, 'negation'));
+  if (isUncertain) return { direction: 'about', symbol: null, next: match.next };
+  const symbol = type === 'symbol' ? stream.getSpan(index, match.next).text : null;
+  return { direction: match.value, symbol, next: match.next };
 }
 
 /** "-12 open" is a bullet, not a negative number, when the next or previous line begins alike. */
@@ -96,17 +100,16 @@ export function scanFigures(text: string, languages: readonly Language[]): ScanR
   let index = 0;
   for (let token = stream.tokens[0]; token; token = stream.tokens[index]) {
     stream.lastVisibleLine = token.line;
-    if (!canBeginFigure(stream, index)) {
-      index += 1;
-      continue;
-    }
     const idiom = stream.matchTerm(index, 'idiom');
     if (idiom && !stream.continuesWord(idiom.next)) {
       index = idiom.next;
       continue;
     }
-    const bound =
-      stream.continuesWord(index + 1) && token.text.length === 1 ? null : readBound(stream, index);
+    if (!canBeginFigure(stream, index)) {
+      index += 1;
+      continue;
+    }
+    const bound = readBound(stream, index);
     const first = bound?.next ?? index;
     const figure = readFigure(stream, first);
     if (figure) {
@@ -120,8 +123,9 @@ export function scanFigures(text: string, languages: readonly Language[]): ScanR
     if (stream.tokens[index + 2]?.line === token.line) continue;
     stream.lastVisibleLine += 1;
     const wrapped = readFigure(stream, first);
-    if (wrapped && stream.getToken(wrapped.next - 1).line > token.line)
+    if (wrapped && stream.getToken(wrapped.next - 1).line > token.line) {
       result.wrappedFigures.push(wrapped);
+    }
   }
   return result;
 }

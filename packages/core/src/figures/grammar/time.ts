@@ -22,8 +22,9 @@ export function formatTimeKey(hour: number, minutes = '00'): string {
 function readClock(stream: TokenStream, index: number): Clock | null {
   const next = skipDigitChain(stream, index, ':', 3);
   const digits = CLOCK_DIGITS.exec(stream.getSpan(index, next).text);
-  if (digits)
+  if (digits) {
     return { hour: Number(digits[1]), minutes: digits[3], next, isExplicit: digits[2] === ':' };
+  }
 
   const hour = readSmallInteger(stream, index, 0, 24) ?? readNumberWords(stream, index);
   if (!hour || hour.doubt === 'article' || !/^(?:1?\d|2[0-4])$/.test(hour.value)) return null;

@@ -97,6 +97,7 @@ export class TokenStream {
   }
 
   private hasTokens(index: number, term: Term): boolean {
+    if (term.tokens.length === 1) return this.getToken(index) !== NO_TOKEN;
     return term.tokens.every((expected, offset) => {
       const token = this.getToken(index + offset);
       return token.text === expected.text && (expected.gap !== 'none' || token.gap === 'none');

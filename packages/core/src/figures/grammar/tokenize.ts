@@ -33,8 +33,8 @@ export function tokenize(text: string): Token[] {
   const readGap = (start: number): Token['gap'] => {
     if (tokens.length === 0) return 'lineBreak';
     if (start === previousEnd) return 'none';
+    if (start === previousEnd + 1 && text[previousEnd] === ' ') return 'space';
     const whitespace = text.slice(previousEnd, start);
-    if (whitespace === ' ') return 'space';
     const lineBreakCount = whitespace.match(LINE_BREAK)?.length ?? 0;
     line += lineBreakCount;
     if (lineBreakCount > 0) return 'lineBreak';

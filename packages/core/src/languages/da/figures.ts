@@ -13,6 +13,7 @@ export const figures: FigureLexicon = {
       '0=nul en|én|et|ét to tre fire fem seks syv otte ni ti elleve tolv tretten fjorten femten seksten sytten atten nitten tyve 30=tredive 40=fyrre 50=halvtreds 60=tres|treds 70=halvfjerds 80=firs 90=halvfems 100=hundrede|hundred 1000=tusind|tusinde 0.5=en_halv|et_halvt 1.5=halvanden|halvandet',
     ordinal:
       '1=første anden|andet tredje fjerde femte sjette syvende ottende niende tiende ellevte tolvte trettende fjortende femtende sekstende syttende attende nittende tyvende 30=tredivte',
+    fraction: '1/2=halvdelen 1/3=en_tredjedel 2/3=to_tredjedele 1/4=en_fjerdedel',
     scale: '3=tusind|tusinde 6=million|millioner|mill. 9=milliard|milliarder|mia.',
     currency:
       'DKK=kr.|krone|kroner|danske_kroner DKK:3=tkr.|t.kr. DKK:6=mkr. USD=dollar|dollars GBP=pund NOK=norske_kroner SEK=svenske_kroner',
@@ -50,6 +51,7 @@ export const figures: FigureLexicon = {
     reportingWord:
       'udgør udgjorde nåede endte ligger beløber samlet samlede steg faldt planlagt starter sker holdes sat',
     changeLeader: 'med fra',
+    measureWord: 'koster kostede omkostning værdi',
     clauseBreak: 'men mens mod med',
   },
   sentences: {

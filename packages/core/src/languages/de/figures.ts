@@ -14,6 +14,8 @@ export const figures: FigureLexicon = {
       '0=null eins|ein|eine|einen|einem|einer|eines zwei|zwo drei vier fünf|fuenf sechs sieben acht neun zehn elf zwölf|zwoelf dreizehn vierzehn fünfzehn sechzehn siebzehn achtzehn neunzehn zwanzig 30=dreißig 40=vierzig 50=fünfzig 60=sechzig 70=siebzig 80=achtzig 90=neunzig 100=hundert 1000=tausend 0.5=einhalb|eine_halbe|einer_halben|ein_halbes|einem_halben 1.5=anderthalb',
     ordinal:
       '1=erste|ersten|erster|erstes zweite|zweiten|zweiter|zweites dritte|dritten|dritter|drittes vierte|vierten|vierter|viertes fünfte|fünften sechste|sechsten siebte|siebten achte|achten neunte|neunten zehnte|zehnten elfte|elften zwölfte|zwölften dreizehnten vierzehnten fünfzehnten sechzehnten siebzehnten achtzehnten neunzehnten zwanzigsten 30=dreißigsten',
+    fraction:
+      '1/2=hälfte 1/3=ein_drittel|einem_drittel 2/3=zwei_drittel|zwei_dritteln 1/4=ein_viertel|einem_viertel',
     scale: '3=tausend|tsd. 6=million|millionen|mill. 9=milliarde|milliarden 12=billion|billionen',
     currency: 'USD=dollar|us_dollar GBP=pfund CHF=franken|schweizer_franken',
     unit: '%=prozent|proz. pp=prozentpunkt|prozentpunkte|prozentpunkten|%_punkte bps=basispunkte|basispunkten x=fach|fache|fachen second=sekunde|sekunden minute=minute|minuten hour=stunde|stunden|std. day=tag|tage|tagen workday=werktage|werktagen|arbeitstage|arbeitstagen week=woche|wochen month=monat|monate|monaten|mon. quarter=quartal|quartale|quartalen year=jahr|jahre|jahren|jahres|jährige|jährigen t=tonne|tonnen m=meter|metern km=kilometer m2=qm|quadratmeter',
@@ -52,6 +54,7 @@ export const figures: FigureLexicon = {
     reportingWord:
       'beträgt betragen betrug betrugen liegt liegen lag lagen erreicht erreichte beläuft belaufen belief stieg stiegen sank sanken insgesamt erfolgt findet statt beginnt startet fällig',
     changeLeader: 'um',
+    measureWord: 'kostet kostete kosten wert',
     clauseBreak: 'aber während gegenüber mit',
   },
   sentences: {

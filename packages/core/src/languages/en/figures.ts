@@ -6,13 +6,14 @@ export const figures: FigureLexicon = {
   hasDotOrdinals: false,
   hasCompoundNumbers: false,
   lookalikes:
-    'half one first second third may march jan mar sat sun to fire once due seize cent sex elf otto tres dos time real pond mill set out ago man fin gen an med over a al par pro tot',
+    'half one first second third may march jan mar sat sun to fire once due seize cent sex elf otto tres dos time real pond mill set out ago man fin gen an med over a al par pro tot a_third',
   articles: 'a an',
   tables: {
     cardinal:
       '0=zero one|a|an two three four five six seven eight nine ten eleven twelve|a_dozen thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty 30=thirty 40=forty 50=fifty 60=sixty 70=seventy 80=eighty 90=ninety 100=hundred 1000=thousand 0.5=and_a_half|half_a|half_an 6=half_a_dozen 24=two_dozen 250000=a_quarter_of_a_million',
     ordinal:
       '1=first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth 30=thirtieth',
+    fraction: '1/2=half|one_half 1/3=a_third|one_third 2/3=two_thirds 1/5=a_fifth|one_fifth',
     scale: '3=thousand|grand 6=million|millions|mil|mm 9=billion|billions|bil 12=trillion|tn|trn',
     currency:
       'USD=dollar|dollars|us_dollars|bucks GBP=pound|pounds|pounds_sterling|quid NOK=norwegian_kroner SEK=swedish_kronor DKK=danish_kroner CHF=swiss_francs CAD=canadian_dollars AUD=australian_dollars',
@@ -50,14 +51,15 @@ export const figures: FigureLexicon = {
     ordinalArticle: 'the',
     periodBlocker: 'this last next each every per a that',
     clockSuffix: "o'clock",
-    accountingLeader: 'result income profit earnings net variance margin flow was were is of at to',
+    accountingLeader: 'result income profit earnings net variance flow was were is of at to',
     idiom:
       'net_zero zero_trust zero_tolerance six_sigma big_four no_one black_friday cyber_monday year_to_date year_on_year year_over_year year_end quarter_to_date quarter_on_quarter quarter_end month_to_date month_on_month month_over_month month_end week_on_week day_to_day need_to needs_to has_to want_to wants_to going_to due_to time_to go_to nice_to able_to how_to to_do to_be to_the',
     benchmark:
       'plan planned target targeted budget budgeted forecast goal expected guidance limit covenant threshold',
     reportingWord:
-      'reached reaches stood stands came comes amounted amounts totalled totaled total totals rose fell grew increased decreased declined dropped remains remained scheduled set due takes place currently now actually starts started begins began happens held sits recorded reported receives gets hit hits runs equals finished landed climbed improved',
+      'reached reaches stood stands came comes amounted amounts totalled totaled total totals rose fell grew increased decreased declined dropped remains remained scheduled set due takes place currently now actually starts started begins began happens held sits recorded reported receives gets hit hits runs equals finished landed climbed improved opens opened risen fallen grown reach stand come amount remain receive',
     changeLeader: 'by from up down',
+    measureWord: 'cost costs spend spending expenses rate balance position value level date',
     clauseBreak: 'but while whereas vs. versus against compared which with',
   },
   sentences: {

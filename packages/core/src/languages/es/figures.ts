@@ -14,6 +14,7 @@ export const figures: FigureLexicon = {
       '0=cero un|uno|una dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince dieciséis diecisiete dieciocho diecinueve veinte veintiuno|veintiún|veintiuna veintidós veintitrés veinticuatro veinticinco veintiséis veintisiete veintiocho veintinueve treinta 40=cuarenta 50=cincuenta 60=sesenta 70=setenta 80=ochenta 90=noventa 100=cien|ciento 200=doscientos|doscientas 300=trescientos|trescientas 400=cuatrocientos|cuatrocientas 500=quinientos|quinientas 600=seiscientos|seiscientas 700=setecientos|setecientas 800=ochocientos|ochocientas 900=novecientos|novecientas 1000=mil 0.5=medio|media',
     ordinal:
       '1=primer|primero|primera segundo|segunda tercer|tercero|tercera cuarto|cuarta quinto|quinta sexto|sexta séptimo|séptima octavo|octava noveno|novena décimo',
+    fraction: '1/2=mitad 1/3=un_tercio 2/3=dos_tercios 1/4=una_cuarta_parte',
     scale: '3=mil 6=millón|millones|mill. 12=billón|billones',
     currency: 'USD=dólar|dólares GBP=libras',
     unit: '%=por_ciento|por_cien pp=punto_porcentual|puntos_porcentuales bps=puntos_básicos|pb x=veces second=segundos minute=minuto|minutos hour=hora|horas day=día|días workday=días_hábiles|días_laborables week=semana|semanas month=mes|meses quarter=trimestre|trimestres year=año|años t=tonelada|toneladas m=metros km=kilómetros m2=metros_cuadrados',
@@ -49,6 +50,7 @@ export const figures: FigureLexicon = {
     benchmark: 'plan previsto objetivo meta presupuesto previsión',
     reportingWord:
       'alcanzó alcanza alcanzaron asciende ascienden ascendió ascendieron sitúa situó suma suman total totales subió bajó lugar comienza empieza celebra',
+    measureWord: 'cuesta cuestan costó vale',
     clauseBreak: 'pero frente mientras con',
   },
   sentences: {

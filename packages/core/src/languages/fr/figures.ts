@@ -7,13 +7,14 @@ export const figures: FigureLexicon = {
   hasCompoundNumbers: false,
   localCurrency: 'EUR',
   lookalikes:
-    'premier première deuxième second seconde troisième jan des mon ton tres tva dos mes mal ni',
+    'premier première deuxième second seconde troisième jan des mon ton tres tva dos mes mal ni un_tiers',
   articles: 'un une',
   tables: {
     cardinal:
       '0=zéro un|une deux trois quatre cinq six sept huit neuf dix onze douze treize quatorze quinze seize dix_sept dix_huit dix_neuf vingt 30=trente 40=quarante 50=cinquante 60=soixante 70=septante 80=quatre_vingt|quatre_vingts|huitante 90=nonante 100=cent|cents 1000=mille 0.5=demi|demie|un_demi|une_demi',
     ordinal:
       '1=premier|première deuxième|second|seconde troisième quatrième cinquième sixième septième huitième neuvième dixième',
+    fraction: '1/2=moitié 1/3=un_tiers 2/3=deux_tiers 1/4=un_quart',
     scale: '3=mille 6=million|millions 9=milliard|milliards|md|mds',
     currency: 'USD=dollar|dollars GBP=livres_sterling CHF=francs|francs_suisses',
     unit: '%=pour_cent|pourcent pp=point_de_pourcentage|points_de_pourcentage bps=points_de_base|pb|pdb x=fois second=secondes minute=minute|minutes|mn hour=heure|heures day=jour|jours|j workday=jours_ouvrés|jours_ouvrables week=semaine|semaines|sem. month=mois quarter=trimestre|trimestres year=an|ans|année|années t=tonne|tonnes m=mètres km=kilomètres m2=mètres_carrés',
@@ -53,6 +54,7 @@ export const figures: FigureLexicon = {
     benchmark: 'plan prévu objectif cible budget prévision',
     reportingWord:
       'atteint atteignent élève élèvent établit ressort représente total totale augmenté baissé lieu fixé commence débute tient prévu',
+    measureWord: 'coûte coûtent vaut',
     clauseBreak: 'mais contre tandis avec',
   },
   sentences: {

@@ -7,13 +7,14 @@ export const figures: FigureLexicon = {
   hasCompoundNumbers: true,
   localCurrency: 'EUR',
   lookalikes:
-    'primo prima secondo seconda terzo terza quarto mai mar ago set gen mag cent marco mio mia mi ti ten',
+    'primo prima secondo seconda terzo terza quarto mai mar ago set gen mag cent marco mio mia mi ti ten un_terzo un_quarto',
   articles: 'un uno una',
   tables: {
     cardinal:
       '0=zero un|uno|una due tre|tré quattro cinque sei sette otto nove dieci undici dodici tredici quattordici quindici sedici diciassette diciotto diciannove venti ventuno|ventun 28=ventotto 30=trenta trentuno|trentun 38=trentotto 40=quaranta quarantuno|quarantun 48=quarantotto 50=cinquanta cinquantuno|cinquantun 58=cinquantotto 60=sessanta sessantuno|sessantun 68=sessantotto 70=settanta settantuno|settantun 78=settantotto 80=ottanta ottantuno|ottantun 88=ottantotto 90=novanta novantuno|novantun 98=novantotto 100=cento|cent 1000=mille|mila 0.5=mezzo|mezza',
     ordinal:
       '1=primo|prima secondo|seconda terzo|terza quarto|quarta quinto|quinta sesto|sesta settimo|settima ottavo|ottava nono|nona decimo|decima',
+    fraction: '1/2=la_metà 1/3=un_terzo 2/3=due_terzi 1/4=un_quarto',
     scale: '3=mila 6=milione|milioni 9=miliardo|miliardi',
     currency: 'USD=dollaro|dollari GBP=sterline CHF=franchi',
     unit: '%=per_cento|percento pp=punto_percentuale|punti_percentuali bps=punti_base|pb x=volte second=secondi minute=minuto|minuti hour=ore day=giorno|giorni|gg workday=giorni_lavorativi week=settimana|settimane month=mese|mesi quarter=trimestre|trimestri year=anno|anni t=tonnellate m=metri km=chilometri m2=mq|metri_quadrati|metri_quadri',
@@ -48,6 +49,7 @@ export const figures: FigureLexicon = {
     benchmark: 'piano previsto obiettivo budget previsione',
     reportingWord:
       'ammonta ammontano raggiunto raggiunge pari attesta attestano totale totali saliti scesi fissato terrà inizia parte avviene',
+    measureWord: 'costa costano vale',
     clauseBreak: 'ma contro mentre rispetto con',
   },
   sentences: {

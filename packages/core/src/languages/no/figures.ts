@@ -13,6 +13,8 @@ export const figures: FigureLexicon = {
       '0=null en|én|ei|et|ett to tre fire fem seks sju|syv åtte ni ti elleve tolv tretten fjorten femten seksten sytten atten nitten tjue|tyve 30=tretti|tredve 40=førti 50=femti 60=seksti 70=sytti 80=åtti 90=nitti 100=hundre 1000=tusen 0.5=en_halv|et_halvt 1.5=halvannen|halvannet',
     ordinal:
       '1=første andre|annet|annen tredje fjerde femte sjette sjuende|syvende åttende niende tiende ellevte tolvte trettende fjortende femtende sekstende syttende attende nittende tjuende 30=trettiende',
+    fraction:
+      '1/2=halvparten 1/3=en_tredjedel|en_tredel 2/3=to_tredjedeler|to_tredeler 1/4=en_fjerdedel',
     scale: '3=tusen 6=million|millioner|mill. 9=milliard|milliarder',
     currency:
       'NOK=kr.|krone|kroner|norske_kroner NOK:3=tkr|kkr NOK:6=mkr USD=dollar GBP=pund SEK=svenske_kroner DKK=danske_kroner',
@@ -50,6 +52,7 @@ export const figures: FigureLexicon = {
     reportingWord:
       'utgjør utgjorde nådde endte ligger beløper totalt samlet samlede økte falt steg planlagt starter skjer holdes satt',
     changeLeader: 'med fra',
+    measureWord: 'koster kostet kostnad verdi',
     clauseBreak: 'men mens mot med',
   },
   sentences: {

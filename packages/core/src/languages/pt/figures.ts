@@ -6,13 +6,14 @@ export const figures: FigureLexicon = {
   hasDotOrdinals: false,
   hasCompoundNumbers: false,
   lookalikes:
-    'primeiro primeira segundo segunda terceiro terceira quarto quarta quinta sexta jan mar ago set out marco dos ten ti time',
+    'primeiro primeira segundo segunda terceiro terceira quarto quarta quinta sexta jan mar ago set out marco dos ten ti time um_quarto',
   articles: 'um uma',
   tables: {
     cardinal:
       '0=zero um|uma dois|duas três quatro cinco seis sete oito nove dez onze doze treze catorze|quatorze quinze dezesseis|dezasseis dezessete|dezassete dezoito dezenove|dezanove vinte 30=trinta 40=quarenta 50=cinquenta 60=sessenta 70=setenta 80=oitenta 90=noventa 100=cem|cento 200=duzentos|duzentas 300=trezentos|trezentas 400=quatrocentos|quatrocentas 500=quinhentos|quinhentas 600=seiscentos|seiscentas 700=setecentos|setecentas 800=oitocentos|oitocentas 900=novecentos|novecentas 1000=mil 0.5=meio|meia',
     ordinal:
       '1=primeiro|primeira segundo|segunda terceiro|terceira quarto|quarta quinto|quinta sexto|sexta sétimo|sétima oitavo|oitava nono|nona décimo|décima',
+    fraction: '1/2=metade 1/3=um_terço 2/3=dois_terços 1/4=um_quarto',
     scale: '3=mil 6=milhão|milhões|mi 9=bilhão|bilhões|bi',
     currency: 'BRL=reais USD=dólar|dólares GBP=libras',
     unit: '%=por_cento pp=ponto_percentual|pontos_percentuais bps=pontos_base|pb x=vezes second=segundos minute=minuto|minutos hour=hora|horas day=dia|dias workday=dias_úteis week=semana|semanas month=mês|meses quarter=trimestre|trimestres year=ano|anos t=tonelada|toneladas m=metros km=quilómetros|quilômetros m2=metros_quadrados',
@@ -49,6 +50,7 @@ export const figures: FigureLexicon = {
     benchmark: 'plano previsto objetivo meta orçamento previsão',
     reportingWord:
       'atingiu atinge atingiram alcançou totaliza totalizou soma somam somou ficou total totais subiu caiu ocorre marcado começa acontece',
+    measureWord: 'custa custam custou vale',
     clauseBreak: 'mas contra enquanto face com',
   },
   sentences: {

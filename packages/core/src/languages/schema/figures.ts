@@ -13,6 +13,7 @@ type WordTable = string;
 export interface FigureTables {
   cardinal: WordTable;
   ordinal: WordTable;
+  fraction: WordTable;
   /** Values are powers of ten. */
   scale: WordTable;
   /** Values are ISO codes, followed by `:exponent` when the spelling includes a scale. */
@@ -74,6 +75,8 @@ export interface FigureLists {
   benchmark: WordList;
   /** Words that connect a figure to its subject and name no subject themselves. */
   reportingWord: WordList;
+  /** Words that may follow a subject without changing it, as in "cloud spending". */
+  measureWord: WordList;
   /** Words after which a figure is a difference or an earlier value, as in "grew by". */
   changeLeader?: WordList;
   clauseBreak: WordList;

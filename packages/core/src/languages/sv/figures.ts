@@ -13,6 +13,7 @@ export const figures: FigureLexicon = {
       '0=noll en|ett två tre fyra fem sex sju åtta nio tio elva tolv tretton fjorton femton sexton sjutton arton nitton tjugo 30=trettio 40=fyrtio 50=femtio 60=sextio 70=sjuttio 80=åttio 90=nittio 100=hundra 1000=tusen 1=et 0.5=en_halv|ett_halvt',
     ordinal:
       '1=första|förste andra tredje fjärde femte sjätte sjunde åttonde nionde tionde elfte tolfte trettonde fjortonde femtonde sextonde sjuttonde artonde nittonde tjugonde 30=trettionde',
+    fraction: '1/2=hälften 1/3=en_tredjedel 2/3=två_tredjedelar 1/4=en_fjärdedel',
     scale: '3=tusen 6=miljon|miljoner|milj. 9=miljard|miljarder|mdr|md',
     currency:
       'SEK=kr|krona|kronor|svenska_kronor SEK:3=tkr|kkr SEK:6=mkr|mnkr SEK:9=mdkr USD=dollar GBP=pund NOK=norska_kronor DKK=danska_kronor',
@@ -51,6 +52,7 @@ export const figures: FigureLexicon = {
     reportingWord:
       'uppgår uppgick nådde landade ligger totalt totala ökade minskade steg föll planerad sker hålls startar börjar satt',
     changeLeader: 'med från',
+    measureWord: 'kostar kostade kostnad värde',
     clauseBreak: 'men medan mot jämfört med',
   },
   sentences: {
