@@ -11,6 +11,7 @@ import type { Draft } from './wording';
 const MIN_QUOTE_LENGTH = 12;
 const MAX_QUOTE_LENGTH = 100;
 const LEADING_LABEL = /^\p{L}+ ?: (?=\p{L})/u;
+const QUOTED_QUESTION = /^([“”„«»].*[“”«»]) – (.+)$/;
 const TRAILING_PUNCTUATION = /[\s.,:;!?(–-]+$/;
 
 /** The offset of a later explanation or owner in `text`, which a quote would give away. */
@@ -48,6 +49,12 @@ export function quoteSubject(subject: string, question: string, language: Langua
   const [openingMark, closingMark] = LANGUAGE_PACKS[language].advice.quoteMarks;
   const quote = getOpening(removeLabel(subject, language), [language]);
   return `${openingMark}${capitalizeSentence(quote)}${closingMark} – ${question}`;
+}
+
+/** The inverse of `quoteSubject`. `quote` is null for a question that does not open with one. */
+export function splitQuote(text: string): { quote: string | null; question: string } {
+  const [, quote = null, question = text] = QUOTED_QUESTION.exec(text) ?? [];
+  return { quote, question };
 }
 
 export function draftQuestion(question: string, subject: string | null, language: Language): Draft {

@@ -1,5 +1,6 @@
 import { type Clause, splitClauses } from '../checks/clauses';
 import { LIST_MARKER } from '../checks/passages';
+import { hasAnyCue } from '../checks/readMemo';
 import { type Figure, findFigures } from '../figures';
 import { getSectionRoles, isUncoveredSection, type SectionRole } from '../formats';
 import { analyzeNotes, type CueKind, detectLanguage, findCues, getKeywords } from '../notes';
@@ -51,6 +52,10 @@ function selectStems(
   return [...new Set(keywords)].filter((stem) => !figureStems.includes(stem));
 }
 
+function asksForOwner(question: string | null, languages: readonly Language[]): boolean {
+  return question !== null && hasAnyCue(findCues(question, languages), ['owner', 'missingOwner']);
+}
+
 /** Every line of the notes. A coach answer takes the words of its question, but not the figures. */
 export function readNoteStatements(notes: string, memoLanguage: Language): NoteStatement[] {
   const { lines, languages } = analyzeNotes(notes, memoLanguage);
@@ -69,7 +74,7 @@ export function readNoteStatements(notes: string, memoLanguage: Language): NoteS
       text: line.content,
       searchText: toSearchText(`${question ?? ''} ${line.content}`),
       languages,
-      cues: line.cues,
+      cues: asksForOwner(question, languages) ? new Set([...line.cues, 'owner']) : line.cues,
       figures: line.figures,
       stems: selectStems(keywords, line.figures, languages),
       role: roles[headings.indexOf(line.heading ?? '')] ?? 'other',

@@ -4,6 +4,7 @@ import { AppText, Card, TextButton, TextField } from '@/components/common';
 import { useAppStore } from '@/hooks';
 import { hasPendingAnswer } from '@/stores';
 import { SPACE } from '@/theme';
+import { QuestionText } from '../advice/QuestionText';
 
 interface CoachCardProps {
   coachQuestion: CoachQuestion;
@@ -19,9 +20,7 @@ export function CoachCard({ coachQuestion, onSkippedChange }: CoachCardProps) {
     <Card>
       <View style={styles.header}>
         <View style={styles.text}>
-          <AppText role="heading" variant="bodyStrong" hue={isSkipped ? 'grey' : undefined}>
-            {question}
-          </AppText>
+          <QuestionText text={question} hue={isSkipped ? 'grey' : undefined} />
           <AppText variant="detail" hue="grey">
             {isSkipped ? "Skipped. The coach won't ask this again." : reason}
           </AppText>

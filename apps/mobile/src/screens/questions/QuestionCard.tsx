@@ -5,6 +5,7 @@ import { AppText, Card, Notice, QuoteBlock, Tag, TextButton } from '@/components
 import { Eye, EyeOff, TriangleAlert } from '@/components/icons';
 import { useAnnouncement } from '@/hooks';
 import { BAR_FONT_SCALE_LIMIT, createThemedStyles, SPACE } from '@/theme';
+import { QuestionText } from '../advice/QuestionText';
 
 const NUMBER_DISC_SIZE = 26;
 
@@ -22,9 +23,7 @@ export function QuestionCard({ item, position }: { item: ToughQuestion; position
         </AppText>
       </View>
       <View style={styles.content}>
-        <AppText role="heading" variant="bodyStrong">
-          {question}
-        </AppText>
+        <QuestionText text={question} />
         {isRevealed && (
           <View style={styles.answer}>
             <QuoteBlock hue={isAnswered ? 'blue' : 'orange'} style={styles.quote}>
@@ -73,5 +72,6 @@ const useStyles = createThemedStyles((palette) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: SPACE.sm,
   },
 }));

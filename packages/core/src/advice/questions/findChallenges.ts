@@ -31,7 +31,7 @@ export interface Challenge {
 }
 
 interface Sources {
-  /** The memo's sentences, without those that hold an invented figure or name. */
+  /** The memo's sentences, without questions and those with an invented figure or name. */
   sentences: Statement[];
   /** `sentences`, which are already well worded, then the lines of the notes that they leave out. */
   statements: Statement[];
@@ -42,7 +42,8 @@ function collectSources(memo: CheckedMemo, notes: string): Sources {
   const { language } = memo;
   const inventionFlags = memo.flags.filter(isInventionFlag);
   const sentences = readMemoStatements(memo, analyzeNotes(notes, language).languages).filter(
-    (sentence) => !inventionFlags.some((flag) => isInSentence(flag, sentence)),
+    (sentence) =>
+      !sentence.text.endsWith('?') && !inventionFlags.some((flag) => isInSentence(flag, sentence)),
   );
   const isStated = ({ stems }: Statement) =>
     sentences.some((sentence) => getCoverage(stems, sentence.stems) >= MIN_STATED_COVERAGE);

@@ -13,7 +13,8 @@ import {
   type Statement,
 } from '../statements';
 import { type Draft, toSentence } from '../wording';
-import { collectFindings, type Finding, getFindingId } from './findings';
+import { collectFindings } from './collectFindings';
+import { type Finding, getFindingId } from './finding';
 import { NO_REQUEST_ADVICE, REMEDIES, type Remedy } from './remedies';
 import { ANSWER_PLACEHOLDER, replaceTarget } from './replacement';
 

@@ -2,7 +2,7 @@ import type { SectionRole } from '../../formats';
 import type { AdviceText, FactName } from '../../languages/schema/advice';
 import { namesOwner } from '../owners';
 import { hasAmount, hasDeadline, isAsk, isMetric, isRisk, type Predicate } from '../predicates';
-import type { CheckName } from './findings';
+import type { CheckName } from './finding';
 
 /** How a suggestion makes a failed check pass. */
 export interface Remedy {

@@ -43,7 +43,7 @@ test.each([
   ['Missing from the opening section', { summary: 'Revenue is 4.9M.' }, { ask: 7, overall: 88 }],
   ['Claim with no figure', { results: 'Churn improved.' }, { evidence: 5, overall: 85 }],
   [
-    'Figure still flagged in the memo',
+    'Still flagged in the memo',
     { results: 'Churn improved to 7.7%.' },
     { evidence: 5, overall: 85 },
   ],

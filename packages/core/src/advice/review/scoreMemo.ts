@@ -1,5 +1,6 @@
 import type { CheckedMemo, Review, ReviewCheck } from '../../records';
-import { type CheckName, collectFindings } from './findings';
+import { collectFindings } from './collectFindings';
+import type { CheckName } from './finding';
 
 type Category = ReviewCheck['category'];
 
@@ -16,7 +17,7 @@ const CHECKS: Record<CheckName, readonly [Category, passedLabel: string, failedL
   opening: ['ask', 'Appears in the opening section', 'Missing from the opening section'],
   anyFigure: ['evidence', 'Reports figures', 'No result has a figure'],
   claim: ['evidence', 'Backed by a figure', 'Claim with no figure'],
-  flaggedFigure: ['evidence', 'Figure matches your notes', 'Figure still flagged in the memo'],
+  flag: ['evidence', 'Matches your notes', 'Still flagged in the memo'],
   anyRisk: ['risks', 'Covers the risks', 'No risk named'],
   riskOwner: ['risks', 'Risk has an owner', 'Risk with no owner'],
   actionOwner: ['risks', 'Action has an owner', 'Action with no owner'],
