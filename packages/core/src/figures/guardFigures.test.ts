@@ -201,6 +201,7 @@ test.each([
   ['pt', '125 sócios', 'Há cento e vinte e seis sócios.', 'cento e vinte e seis'],
   ['pt', 'dívida 2 mil milhões', 'A dívida é de 2 milhões.', '2 milhões'],
   ['en', 'costs up', 'Costs rose by a third.', 'a third'],
+  ['en', 'stores closed', 'A dozen stores closed.', 'A dozen'],
   ['en', 'small team', 'A five-person team runs it.', 'five'],
   ['en', 'id 90071992547409921', 'The id is 90071992547409920.', '90071992547409920'],
 ])('%s: %j does not support %j', (language, notes, text, figure) => {

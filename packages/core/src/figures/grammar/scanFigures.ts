@@ -34,10 +34,12 @@ interface ScanResult {
 function canBeginFigure(stream: TokenStream, index: number): boolean {
   const { type, text } = stream.getToken(index);
   if (type === 'number' || type === 'url' || text === '(') return true;
-  // "A week" is a figure, and "a plan" is not.
+  // "A week" and "a dozen" are figures, and "a plan" is not.
   const precedesUnknownWord =
     stream.getToken(index + 1).type === 'word' && !stream.termsByToken[index + 1];
-  if (text.length === 1 && precedesUnknownWord) return false;
+  if (text.length === 1 && precedesUnknownWord) {
+    return stream.skipTerm(index, 'cardinal') > index + 1;
+  }
   const terms = stream.termsByToken[index];
   if (terms?.some(({ role }) => OPENING_ROLES.has(role)) || stream.continuesWord(index + 1)) {
     return true;
