@@ -21,7 +21,7 @@ export function getSlotRoles(slots: readonly ParsedSlot[]): SectionRole[] {
 type Evidence = readonly [role: SectionRole, isPresent: boolean, weight: number];
 
 function getRoleEvidence(statement: Statement): Evidence[] {
-  const { text, heading, cues, topics, isSpeech } = statement;
+  const { text, heading, cues, topics, figures, isSpeech } = statement;
   const labelRole = getTextRole(LABEL_PATTERN.exec(text)?.[1]);
   const headingRole = findTopics(heading ?? '').has('badNews') ? 'risk' : getTextRole(heading);
   const isFuture =
@@ -35,7 +35,7 @@ function getRoleEvidence(statement: Statement): Evidence[] {
     ['ask', cues.has('decision') && !cues.has('uncertainty'), 1.7],
     ['recommendation', topics.has('recommendation'), 8],
     ['options', topics.has('options'), 4],
-    ['feedback', topics.has('feedback'), 4],
+    ['feedback', topics.has('feedback'), 4.5],
     ['risk', cues.has('risk'), 4],
     ['risk', /^(?:We )?(?:lost|missed) /i.test(text), 3],
     ['risk', cues.has('ask') && !isSpeech, 2],
@@ -44,7 +44,7 @@ function getRoleEvidence(statement: Statement): Evidence[] {
     ['risk', cues.has('uncertainty') || cues.has('negation'), 1],
     ['figures', hasAmount(statement), 1.8],
     ['figures', isResult && topics.has('metric'), 2],
-    ['figures', isResult && cues.has('metric'), 1.8],
+    ['figures', figures.length > 0 && !isFuture && cues.has('metric'), 1.8],
     ['progress', topics.has('progress'), 4],
     ['progress', cues.has('decision') && !cues.has('uncertainty'), 2],
     ['nextSteps', topics.has('outlook') || cues.has('action') || cues.has('deadline'), 3.2],

@@ -79,13 +79,13 @@ function getSubstanceFactors(statement: Statement): Factor[] {
 }
 
 function getReadabilityFactors(statement: Statement, source: StatementSource): Factor[] {
-  const { text, wordCount, isSpeech, cues, keywords } = statement;
+  const { text, heading, wordCount, isSpeech, cues, keywords } = statement;
   const isFullSentence = /^(?:\[.*?\] )?[^\p{Ll}[].*[.!?]\W?$/u.test(source.text);
   return [
     [wordCount > 45, 0.3],
     [wordCount > 28, 0.7],
     [wordCount < 7 && !hasAmount(statement), 0.4],
-    [text.includes('?'), 0.5],
+    [text.includes('?') && !findTopics(heading ?? '').has('help'), 0.5],
     [text.split(', ').length > wordCount / 5 && !hasAmount(statement), 0.4],
     [/\b(?:I|my|^S?[Hh]e)\b/.test(text), 0.6],
     [cues.has('chatter'), 0.4],

@@ -15,6 +15,7 @@ const VOCABULARY = {
     protokoll dagordning tagesordnung beschlussfahig ordre_du_jour proces-verbal convoca presidee
     seance orden_del_dia se_(celebra|levanta|cierra) ordine_del_giorno verbale presidenza notulen
     opent_de sluit_de vraagt_(of|zich|hoe|wa) relator ata$ acta$`,
+  help: 'help$ advice',
   badNews: 'not_so_good bad_news went_wrong',
   metric: `revenue rev$ sales mrr arr$ bookings margin profit ebit cash burn runway churn growth grew
     users balance budget cost expenses order backlog pipeline headroom
