@@ -4,13 +4,12 @@ import { analyzeNotes, findCues, getKeywords, type NoteLine } from '../notes';
 
 import {
   CODE_FENCE,
-  formatTableRow,
   HEADING_MARK,
   LETTER_OR_DIGIT,
-  parseTableRow,
   removeBullet,
   removeInlineMarkup,
 } from '../notes/markup';
+import { formatTableRow, parseTableRow } from '../notes/tables';
 import { endsWithLinkWord, memoizeByLanguages, splitWordList, splitWords } from '../notes/words';
 import type { Language } from '../records';
 import { capitalizeSentence, LIST_MARKER } from './passages';

@@ -62,17 +62,16 @@ const getPhraseIndex = memoizeByLanguages((lexicons) => {
 export function matchCues(words: readonly string[], languages: readonly Language[]): CueMatch[] {
   const { byPrefix, bySuffix } = getPhraseIndex(languages);
   const matches: CueMatch[] = [];
-  const addMatches = (phrases: readonly Phrase[] | undefined, start: number) => {
+  words.forEach((word, start) => {
+    const prefixPhrases = byPrefix.get(word.slice(0, KEY_LENGTH));
+    const suffixPhrases = bySuffix.get(word.slice(-KEY_LENGTH));
+    const phrases = suffixPhrases?.concat(prefixPhrases ?? []) ?? prefixPhrases;
     if (!phrases) return;
     for (const { kind, patterns } of phrases) {
       if (patterns.every((pattern, offset) => matchesWord(pattern, words[start + offset]))) {
         matches.push({ kind, start, end: start + patterns.length });
       }
     }
-  };
-  words.forEach((word, start) => {
-    addMatches(byPrefix.get(word.slice(0, KEY_LENGTH)), start);
-    if (bySuffix.size > 0) addMatches(bySuffix.get(word.slice(-KEY_LENGTH)), start);
   });
   return matches;
 }

@@ -1,6 +1,7 @@
 import type { Language } from '../records';
 import { isFullStop } from '../text/splitSentences';
 import type { Row } from './rows';
+import { isInsideSpan, type Range } from './spans';
 import { endsWithLinkWord } from './words';
 
 const MIN_WRAP_WIDTH = 40;
@@ -59,13 +60,13 @@ export function joinWrappedRows(
   notes: string,
   rows: readonly Row[],
   languages: readonly Language[],
-  isInsideFigure: (offset: number) => boolean,
+  figures: readonly Range[],
 ): Row[] {
   const continuations = findContinuations(rows, languages);
   const joinedRows: Row[] = [];
   for (const row of rows) {
     const previous = joinedRows.at(-1);
-    if (previous && (continuations.has(row) || isInsideFigure(row.start))) {
+    if (previous && (continuations.has(row) || isInsideSpan(figures, row.start))) {
       previous.end = row.end;
       previous.text = notes.slice(previous.start, row.end);
     } else {

@@ -33,21 +33,3 @@ export function removeInlineMarkup(text: string): string {
     .replace(/ {2,}/g, ' ')
     .trim();
 }
-
-/** The cells of a Markdown table row, or null for any other line. */
-export function parseTableRow(text: string): string[] | null {
-  if (!text.startsWith('|') || !text.endsWith('|')) return null;
-  return text
-    .slice(1, -1)
-    .split('|')
-    .map((cell) => cell.trim());
-}
-
-/** Writes a table row as a sentence, with each cell after its column name. */
-export function formatTableRow(cells: readonly string[], columnNames: readonly string[]): string {
-  const values = cells
-    .map((cell, index) => (cell === '' ? '' : `${columnNames[index] ?? ''} ${cell}`.trim()))
-    .slice(1)
-    .filter(Boolean);
-  return [cells[0], values.join(', ')].filter(Boolean).join(': ');
-}

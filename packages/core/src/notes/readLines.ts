@@ -4,15 +4,16 @@ import { collectCueKinds, matchCues } from './cues';
 import { findRowContexts } from './headings';
 import { joinWrappedRows } from './joinWrappedRows';
 import { selectKeywords } from './keywords';
-import { formatTableRow, LETTER_OR_DIGIT, parseTableRow, removeInlineMarkup } from './markup';
+import { LETTER_OR_DIGIT, removeInlineMarkup } from './markup';
 import { isAmount, type NoteLine } from './noteLine';
 import { readRows } from './rows';
-import { findSpanAt, findSpansIn } from './spans';
+import { findSpansIn } from './spans';
 import { findTurns } from './speakers';
 import { splitLines } from './splitLines';
+import { readTableRows } from './tables';
 import { splitWords } from './words';
 
-const URL = /https?:\/\/\S+/gi;
+const WEB_ADDRESS = /https?:\/\/\S+/gi;
 const LONG_URL = /(https?:\/\/[^\s/]{1,100})\/\S{100,}/gi;
 const MAX_PREPOSITION_LENGTH = 16;
 /** An emphasis mark whose partner is in another sentence. */
@@ -45,33 +46,25 @@ export function readLines(
 ): NoteLine[] {
   // Cues clash across languages: "no" is a negation in English and "in the" in Portuguese.
   const cueLanguages = languages.slice(0, 1);
-  const isInsideFigure = (offset: number) =>
-    (findSpanAt(figures, offset)?.start ?? offset) < offset;
+
   const physicalRows = readRows(notes, new Set(figures.map(({ start }) => start)));
-  const rows = joinWrappedRows(notes, physicalRows, cueLanguages, isInsideFigure);
+  const rows = joinWrappedRows(notes, physicalRows, cueLanguages, figures);
   const turns = findTurns(rows, cueLanguages);
+  const tableRows = readTableRows(rows);
   const contexts = findRowContexts(notes, rows, new Set(turns.keys()));
 
   const lines: NoteLine[] = [];
-  let columnNames: string[] | null = null;
   rows.forEach((row, rowIndex) => {
     const turn = turns.get(row);
+    const tableRow = tableRows.get(row);
     const { contentStart } = turn ?? row;
     const paragraph = notes.slice(contentStart, row.end).replace(/[^\S ]/g, ' ');
-    const cells = row.kind === 'table' ? parseTableRow(paragraph) : null;
-    if (!cells || !columnNames || !row.followsDirectly) columnNames = cells;
-    const isTableHeader = cells !== null && cells === columnNames;
-    const spans = cells
-      ? [
-          {
-            text: formatTableRow(cells, (!isTableHeader && columnNames) || []),
-            start: 0,
-            end: paragraph.length,
-          },
-        ]
+    const spans = tableRow
+      ? [{ text: tableRow.text, start: 0, end: paragraph.length }]
       : splitLines(paragraph, {
           languages: cueLanguages,
-          isInsideFigure: (offset) => isInsideFigure(contentStart + offset),
+          paragraphStart: contentStart,
+          figures,
         });
 
     for (const span of spans) {
@@ -79,7 +72,7 @@ export function readLines(
       if (!LETTER_OR_DIGIT.test(content)) continue;
       const start = contentStart + span.start;
       const end = contentStart + span.end;
-      const words = splitWords(content.replace(URL, ''));
+      const words = splitWords(content.replace(WEB_ADDRESS, ''));
       const lineFigures = findSpansIn(figures, start, end);
       const cues = collectCueKinds(matchCues(words, cueLanguages));
       if (lineFigures.some((figure) => isDeadline(figure, notes, cueLanguages)))
@@ -94,7 +87,7 @@ export function readLines(
         speaker: turn?.speaker.normalize('NFC') ?? null,
         isCoachQuestion: row.kind === 'question',
         isCoachAnswer: row.kind === 'answer',
-        isHeading: isTableHeader || (contexts[rowIndex]?.isHeading ?? false),
+        isHeading: tableRow?.isHeader ?? contexts[rowIndex]?.isHeading ?? false,
         isMetadata: row.kind === 'metadata',
         startsParagraph: span === spans[0],
         figures: lineFigures,

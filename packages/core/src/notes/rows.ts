@@ -1,6 +1,7 @@
 import type { TextSpan } from '../text';
 import { maskCoachQuestions } from './coachQuestions';
-import { CODE_FENCE, HEADING_MARK, LETTER_OR_DIGIT, parseTableRow, removeBullet } from './markup';
+import { CODE_FENCE, HEADING_MARK, LETTER_OR_DIGIT, removeBullet } from './markup';
+import { parseTableRow } from './tables';
 
 export type RowKind = 'text' | 'item' | 'heading' | 'table' | 'metadata' | 'question' | 'answer';
 

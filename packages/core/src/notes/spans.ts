@@ -32,3 +32,8 @@ export function findSpansIn<Span extends Range>(
 ): Span[] {
   return spans.slice(findFirstIndexFrom(spans, start), findFirstIndexFrom(spans, end));
 }
+
+/** Whether a break at `offset` would cut one of the sorted `spans` in two. */
+export function isInsideSpan(spans: readonly Range[], offset: number): boolean {
+  return (findSpanAt(spans, offset)?.start ?? offset) < offset;
+}

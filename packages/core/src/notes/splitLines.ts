@@ -1,8 +1,9 @@
 import type { Language } from '../records';
-import { splitSentences, type TextSpan } from '../text';
+import { foldText, splitSentences, type TextSpan } from '../text';
 import { sliceSpan } from '../text/textSpan';
 import { matchCues, type CueKind } from './cues';
 import { LETTER_OR_DIGIT } from './markup';
+import { isInsideSpan, type Range } from './spans';
 import { endsWithLinkWord, splitWords } from './words';
 
 const MAX_LINE_LENGTH = 300;
@@ -15,7 +16,9 @@ const FRAGMENT_CUES: readonly CueKind[] = ['qualifier', 'caveat', 'uncertainty',
 
 interface SplitOptions {
   languages: readonly Language[];
-  isInsideFigure: (offset: number) => boolean;
+  /** The figures of the whole notes, and the paragraph's offset in them. */
+  figures: readonly Range[];
+  paragraphStart: number;
 }
 
 /** Whether a sentence only qualifies the previous one: "Unaudited.", "Not decided yet." */
@@ -34,7 +37,7 @@ const BREAK_SCORES = { forbidden: 0, afterLinkWord: 1, word: 2, punctuation: 3, 
 
 /** Scores a line break before each token. */
 function scoreBreaks(tokens: readonly TextSpan[], options: SplitOptions): number[] {
-  const words = tokens.map((token) => splitWords(token.text)[0] ?? '');
+  const words = foldText(tokens.map(({ text }) => text).join(' ')).split(' ');
 
   const clauseStarts = new Set(
     matchCues(words, options.languages)
@@ -42,7 +45,8 @@ function scoreBreaks(tokens: readonly TextSpan[], options: SplitOptions): number
       .map(({ start }) => start),
   );
   return tokens.map((token, index) => {
-    if (options.isInsideFigure(token.start)) return BREAK_SCORES.forbidden;
+    if (isInsideSpan(options.figures, options.paragraphStart + token.start))
+      return BREAK_SCORES.forbidden;
     const previousText = tokens[index - 1]?.text ?? '';
     if (endsWithLinkWord(previousText, options.languages)) return BREAK_SCORES.afterLinkWord;
     if (clauseStarts.has(index)) return BREAK_SCORES.clause;
@@ -87,7 +91,7 @@ export function splitLines(paragraph: string, options: SplitOptions): TextSpan[]
     const previous = sentences.at(-1);
     if (
       previous &&
-      (options.isInsideFigure(sentence.start) ||
+      (isInsideSpan(options.figures, options.paragraphStart + sentence.start) ||
         isTrailingFragment(sentence.text, options.languages))
     ) {
       sentences[sentences.length - 1] = sliceSpan(paragraph, previous.start, sentence.end);

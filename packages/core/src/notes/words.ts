@@ -44,6 +44,6 @@ const getLinkWords = memoizeByLanguages(
 
 /** Accents count here: the Italian "e" is a link word, and "è" is not. */
 export function endsWithLinkWord(text: string, languages: readonly Language[]): boolean {
-  const lastWord = text.slice(-MAX_LINK_WORD_LENGTH).split(/\s/).at(-1) ?? '';
+  const lastWord = /\S*$/.exec(text.slice(-MAX_LINK_WORD_LENGTH))?.[0] ?? '';
   return getLinkWords(languages).has(lastWord.toLowerCase().normalize('NFC'));
 }
