@@ -68,5 +68,5 @@ test('deleting a template returns to the list', async ({ page }) => {
   await clickButton(page, 'Delete');
   await auditScreen(page, 'template-editor-delete');
   await clickButton(page, 'Delete template');
-  await expect(page.getByText('No templates of your own yet')).toBeVisible();
+  await expect(page.getByText('No templates yet')).toBeVisible();
 });

@@ -51,6 +51,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const noSaleReason = useAppStore('model', (state) => NO_SALE_REASONS[state.status]);
   const [selectedProductId, setSelectedProductId] = useState<string>();
   const selectedProduct = products.find(({ id }) => id === selectedProductId) ?? products[0];
+  const isStoreUnavailable = !isConnected || productsStatus === 'unavailable';
   const canBuy = !noSaleReason && isConnected && productsStatus === 'loaded';
   const nextRoute = route.params?.nextRoute;
 
@@ -64,7 +65,14 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   }, [isPro, nextRoute, navigation, showToast]);
 
   return (
-    <ScrollScreen footer={<PurchaseButtons product={canBuy ? selectedProduct : undefined} />}>
+    <ScrollScreen
+      footer={
+        <PurchaseButtons
+          product={canBuy ? selectedProduct : undefined}
+          isStoreUnavailable={isStoreUnavailable}
+        />
+      }
+    >
       {noSaleReason ? (
         <Notice
           isAlert
@@ -90,12 +98,10 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
           <Row key={benefit.label} {...benefit} />
         ))}
       </Group>
-      {!noSaleReason && (
-        <>
-          <ProductList selectedProduct={selectedProduct} onSelect={setSelectedProductId} />
-          <SubscriptionTerms />
-        </>
+      {!noSaleReason && !isStoreUnavailable && (
+        <ProductList selectedProduct={selectedProduct} onSelect={setSelectedProductId} />
       )}
+      {!noSaleReason && <SubscriptionTerms />}
     </ScrollScreen>
   );
 }

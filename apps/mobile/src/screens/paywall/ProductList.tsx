@@ -1,14 +1,9 @@
 import { ActivityIndicator } from 'react-native';
-import { Group, Notice, Row } from '@/components/common';
-import { WifiOff } from '@/components/icons';
+import { Group, Row } from '@/components/common';
 import { useAppStore } from '@/hooks';
 import type { Product } from '@/services';
 import { usePalette } from '@/theme';
-import { STORE_UNAVAILABLE } from './billingMessages';
-
-export function formatPrice({ price, period }: Product): string {
-  return `${price} a ${period}`;
-}
+import { formatPrice } from './billingMessages';
 
 interface ProductListProps {
   selectedProduct: Product | undefined;
@@ -17,17 +12,7 @@ interface ProductListProps {
 
 export function ProductList({ selectedProduct, onSelect }: ProductListProps) {
   const palette = usePalette();
-  const { products, productsStatus, isConnected, loadProducts } = useAppStore(
-    'entitlement',
-    (state) => state,
-  );
-  if (!isConnected || productsStatus === 'unavailable') {
-    // Offline, the products load by themselves when the connection returns.
-    const actions = isConnected ? [{ label: 'Try again', onPress: loadProducts }] : [];
-    return (
-      <Notice isAlert hue="orange" icon={WifiOff} message={STORE_UNAVAILABLE} actions={actions} />
-    );
-  }
+  const { products, productsStatus } = useAppStore('entitlement', (state) => state);
   return (
     <Group title="Choose a plan">
       {productsStatus === 'loading' ? (

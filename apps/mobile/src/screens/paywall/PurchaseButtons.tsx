@@ -1,39 +1,62 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Notice, TextButton } from '@/components/common';
-import { CircleAlert, Info } from '@/components/icons';
+import { CircleAlert, Info, WifiOff } from '@/components/icons';
 import { useAppStore } from '@/hooks';
 import type { Product } from '@/services';
 import { SPACE } from '@/theme';
-import { PURCHASE_ERRORS, RESTORE_ERRORS } from './billingMessages';
-import { formatPrice } from './ProductList';
+import {
+  formatPrice,
+  PURCHASE_ERRORS,
+  PURCHASE_PENDING,
+  RESTORE_ERRORS,
+  STORE_UNAVAILABLE,
+} from './billingMessages';
 
-/** Buy is disabled while `product` is undefined. */
-export function PurchaseButtons({ product }: { product: Product | undefined }) {
-  const { activeOperation, isConnected, isPurchasePending, purchaseProduct, restorePurchases } =
-    useAppStore('entitlement', (state) => state);
+interface PurchaseButtonsProps {
+  /** Undefined disables Buy. */
+  product: Product | undefined;
+  isStoreUnavailable: boolean;
+}
+
+export function PurchaseButtons({ product, isStoreUnavailable }: PurchaseButtonsProps) {
+  const entitlement = useAppStore('entitlement', (state) => state);
+  const { activeOperation, isConnected, isPurchasePending } = entitlement;
   const [errorMessage, setErrorMessage] = useState<string>();
+  const isErrorAlreadyShown = isStoreUnavailable && errorMessage === STORE_UNAVAILABLE;
+
+  function handleRetry() {
+    setErrorMessage(undefined);
+    void entitlement.loadProducts();
+  }
 
   async function handleBuy() {
     setErrorMessage(undefined);
-    if (product) setErrorMessage(PURCHASE_ERRORS[await purchaseProduct(product.id)]);
+    if (product) setErrorMessage(PURCHASE_ERRORS[await entitlement.purchaseProduct(product.id)]);
   }
 
   async function handleRestore() {
     setErrorMessage(undefined);
-    setErrorMessage(RESTORE_ERRORS[await restorePurchases()]);
+    setErrorMessage(RESTORE_ERRORS[await entitlement.restorePurchases()]);
   }
 
   return (
     <>
-      {errorMessage && <Notice isAlert hue="red" icon={CircleAlert} message={errorMessage} />}
-      {isPurchasePending && !errorMessage && (
+      {isStoreUnavailable && (
         <Notice
           isAlert
-          hue="blue"
-          icon={Info}
-          message="Your purchase is pending. Pro starts as soon as the store confirms it."
+          hue="orange"
+          icon={WifiOff}
+          message={STORE_UNAVAILABLE}
+          // Offline, the products reload by themselves when the connection returns.
+          actions={isConnected ? [{ label: 'Try again', onPress: handleRetry }] : []}
         />
+      )}
+      {errorMessage && !isErrorAlreadyShown && (
+        <Notice isAlert hue="red" icon={CircleAlert} message={errorMessage} />
+      )}
+      {isPurchasePending && !errorMessage && (
+        <Notice isAlert hue="blue" icon={Info} message={PURCHASE_PENDING} />
       )}
       <Button
         label={product ? `Buy for ${formatPrice(product)}` : 'Buy'}

@@ -32,7 +32,7 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>) {
         {customOptions.length === 0 && (
           <EmptyView
             icon={LayoutTemplate}
-            title="No templates of your own yet"
+            title="No templates yet"
             message="Write the headings your readers expect, or duplicate a built-in format."
           />
         )}
