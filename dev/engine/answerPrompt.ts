@@ -1,6 +1,7 @@
 import { ModelError } from '@preread/core/model';
 import { INSTRUCTIONS } from '@preread/core/writer';
 import { answerAdvicePrompt } from './advice';
+import { mergeCoachAnswers } from './advice/mergeCoachAnswers';
 import { chooseLineNumbers } from './memo/chooseLineNumbers';
 import { halveSections, raiseRegister, sharpenRisks, tightenSections } from './memo/refineSections';
 import { writeDraft } from './memo/writeDraft';
@@ -10,7 +11,7 @@ type Responder = (prompt: ParsedPrompt, variant: number) => string[];
 
 const RESPONDERS: readonly (readonly [instructions: string, respond: Responder])[] = [
   [INSTRUCTIONS.select, chooseLineNumbers],
-  [INSTRUCTIONS.write, writeDraft],
+  [INSTRUCTIONS.write, (prompt, variant) => writeDraft(mergeCoachAnswers(prompt), variant)],
   [INSTRUCTIONS.tighten, tightenSections],
   [INSTRUCTIONS.raise, raiseRegister],
   [INSTRUCTIONS.risks, sharpenRisks],

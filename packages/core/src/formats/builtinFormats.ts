@@ -19,7 +19,11 @@ export function getUncoveredSectionText(language: Language): string {
   return LANGUAGE_PACKS[language].formats.uncoveredSection;
 }
 
+/** True for the short line that stands in a section with no text, in any language. */
 export function isUncoveredSection(body: string): boolean {
   const trimmedBody = body.trim();
-  return LANGUAGES.some((language) => getUncoveredSectionText(language) === trimmedBody);
+  return LANGUAGES.some((language) => {
+    const { uncoveredSection, omittedSection } = LANGUAGE_PACKS[language].formats;
+    return trimmedBody === uncoveredSection || trimmedBody === omittedSection;
+  });
 }

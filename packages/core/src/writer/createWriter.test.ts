@@ -35,8 +35,12 @@ test("a template's hints reach the prompt", async () => {
 
 test("the coach's question is shown as the heading of its answer", async () => {
   const engine = createScriptedEngine();
-  await writeTestMemo(engine, { notes: `${BOARD_NOTES}\nQ: Who signs the lease?\nA: Tom` });
-  expect(engine.requests[0].prompt).toContain('## Who signs the lease?\n> Tom');
+  await writeTestMemo(engine, {
+    notes: `${BOARD_NOTES}\nQ: The lease has no owner. Who signs it?\nA: Tom`,
+  });
+  expect(engine.requests[0].prompt).toContain(
+    '5 February\n## The lease has no owner. Who signs it?\n> Tom',
+  );
 });
 
 test('the preview streams the text of the memo without markers', async () => {

@@ -99,6 +99,23 @@ test('Halve length reaches 55% even when the model shortens nothing', async () =
   expect(memo.wordCount).toBeLessThanOrEqual(currentMemo.wordCount * 0.55);
 });
 
+describe('with one long sentence in a section, Halve length', () => {
+  const longSentence = buildLongNotes(500, 1).replace(/[.:]?\s+/g, ' ');
+
+  async function halveUnchanged(overrides) {
+    const currentMemo = await writeBoardMemo(overrides);
+    return writeTestMemo(createUnchangingEngine(currentMemo), { task: 'halve', currentMemo });
+  }
+
+  test('omits the section and says so', async () => {
+    expect((await halveUnchanged({ 5: longSentence })).sections[4].body).toBe('Omitted here.');
+  });
+
+  test('omits nothing when that section holds the risks', async () => {
+    expect(getMemoText(await halveUnchanged({ 4: longSentence }))).not.toContain('Omitted');
+  });
+});
+
 test('trimming removes routine sentences before an ask', async () => {
   const currentMemo = await writeBoardMemo({ 2: `${PADDING} ${BOARD_SLOTS[2]}` });
   const memo = await writeTestMemo(createUnchangingEngine(currentMemo), {

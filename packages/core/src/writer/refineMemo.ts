@@ -1,4 +1,4 @@
-import { HALVE_RATIO, isUncoveredSection } from '../formats';
+import { getSectionRoles, isUncoveredSection } from '../formats';
 import { LANGUAGE_PACKS } from '../languages';
 import { ModelError, type RefinementTask } from '../model';
 import { analyzeNotes } from '../notes';
@@ -6,6 +6,7 @@ import type { CheckedMemo } from '../records';
 import { countWords } from '../text';
 import type { MemoReply } from './draftMemo';
 import { fillSlots } from './fillSlots';
+import { fitToHalf } from './fitToHalf';
 import { removeHalfSentences } from './halfSentences';
 import { INSTRUCTIONS } from './instructions';
 import { splitIntoPassages } from './passages';
@@ -14,7 +15,6 @@ import { getSlotName } from './promptFormat';
 import { buildRiskNotesBlock, findRiskSectionIndexes } from './riskSources';
 import type { SlotRequest } from './taskContext';
 import { batchByTokens, estimateTokens } from './tokenBudget';
-import { trimToWordLimit } from './wordLimit';
 import type { WriterRun } from './writerRun';
 
 type RewriteTask = Exclude<RefinementTask, 'regenerate'>;
@@ -124,10 +124,8 @@ export async function refineMemo(task: RewriteTask, run: WriterRun): Promise<Mem
     return sectionPassages.map(({ text }) => text).join('\n') || body;
   });
   if (task === 'halve') {
-    const bodyWordCount = countWords(memo.sections.map(({ body }) => body).join('\n'));
-    const maxBodyWords = bodyWordCount - Math.ceil(memo.wordCount * (1 - HALVE_RATIO));
-    const { languages } = analyzeNotes(run.notes, run.language);
-    bodies = trimToWordLimit(bodies, maxBodyWords, languages, memo.authoredSentences);
+    const roles = getSectionRoles(run.headings, run.options.formatKey);
+    bodies = fitToHalf(bodies, memo, roles, analyzeNotes(run.notes, run.language).languages);
   }
   const sections = memo.sections.map((section, index) => ({
     ...section,

@@ -3,7 +3,7 @@ import type { Language } from '../records';
 import { splitIntoPassages } from './passages';
 import { estimateTokens, truncateToTokens } from './tokenBudget';
 
-const MAX_HEADING_TOKENS = 45;
+const MAX_HEADING_TOKENS = 70;
 const MAX_LINE_TOKENS = 400;
 
 /** A line of the notes as the model reads it. */
@@ -33,16 +33,20 @@ export function getSourceLines(notes: string, language: Language): SourceLine[] 
   let coachQuestion = '';
   const headings = lines.map((line) => {
     // The model wrote the coach's question, so it is context for the answer and not a fact.
-    if (line.isCoachQuestion) coachQuestion = line.content;
+    if (line.isCoachQuestion) {
+      coachQuestion = line.startsParagraph ? line.content : `${coachQuestion} ${line.content}`;
+    }
     const heading = line.isCoachAnswer ? coachQuestion : line.heading;
     return heading && truncateToTokens(heading, MAX_HEADING_TOKENS);
   });
   const isShownAsHeading = ({ index, content, isHeading }: NoteLine) =>
     isHeading && content.replace(/ ?:$/, '') === headings[index + 1];
+  const isAnsweredQuestion = ({ index, isCoachQuestion }: NoteLine) =>
+    isCoachQuestion && lines.slice(index + 1).find((line) => line.startsParagraph)?.isCoachAnswer;
 
   return lines
     .filter((line) => !isShownAsHeading(line))
-    .filter((line) => !(line.isCoachQuestion && lines[line.index + 1]?.isCoachAnswer))
+    .filter((line) => !isAnsweredQuestion(line))
     .flatMap((line) => splitLongText(formatLineText(line)).map((text) => ({ line, text })))
     .map(({ line, text }, index) => ({
       index,

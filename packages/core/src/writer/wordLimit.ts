@@ -27,7 +27,7 @@ function splitIntoPoints(body: string, languages: readonly Language[]): string[]
   return points;
 }
 
-function scorePoint(text: string, languages: readonly Language[]): number {
+export function scorePoint(text: string, languages: readonly Language[]): number {
   const figureScore = findFigures(text, languages).length > 0 ? FIGURE_WEIGHT : 0;
   const cues = [...findCues(text, languages)];
   return cues.reduce((score, cue) => score + (CUE_WEIGHTS[cue] ?? 0), figureScore);

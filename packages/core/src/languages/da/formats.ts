@@ -64,6 +64,7 @@ export const formats: FormatText = {
     ],
   },
   uncoveredSection: 'Ikke omtalt i noterne.',
+  omittedSection: 'Udeladt her.',
   rolePrefixes: {
     summary: 'resumé overblik formål konklusion',
     ask: 'beslutning anmodning godkendelse',

@@ -76,6 +76,7 @@ export const formats: FormatText = {
     ],
   },
   uncoveredSection: 'In den Notizen nicht behandelt.',
+  omittedSection: 'Hier ausgelassen.',
   rolePrefixes: {
     summary: 'zusammenfassung überblick fazit zweck',
     ask: 'beschluss beschlüsse entscheidung antrag anträge anliegen freigabe',

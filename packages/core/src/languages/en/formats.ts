@@ -55,6 +55,7 @@ export const formats: FormatText = {
     ],
   },
   uncoveredSection: 'Not covered in the notes.',
+  omittedSection: 'Omitted here.',
   rolePrefixes: {
     summary: 'summary overview status headline situation purpose conclusion tldr',
     ask: 'ask decision request approval help resolution',

@@ -67,6 +67,7 @@ export const formats: FormatText = {
     ],
   },
   uncoveredSection: 'No se trata en las notas.',
+  omittedSection: 'Omitido aquí.',
   rolePrefixes: {
     summary: 'resumen estado situación',
     ask: 'decisión petición solicitud aprobación acuerdo',

@@ -70,6 +70,7 @@ export const formats: FormatText = {
     ],
   },
   uncoveredSection: 'Point non abordé dans les notes.',
+  omittedSection: 'Omis ici.',
   rolePrefixes: {
     summary: 'synthèse résumé aperçu',
     ask: 'décision demande approbation',

@@ -64,6 +64,7 @@ export const formats: FormatText = {
     ],
   },
   uncoveredSection: 'Non trattato negli appunti.',
+  omittedSection: 'Qui omesso.',
   rolePrefixes: {
     summary: 'sintesi riepilogo sommario stato situazione',
     ask: 'richiest approvazione deliber',

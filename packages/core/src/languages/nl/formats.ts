@@ -67,6 +67,7 @@ export const formats: FormatText = {
     ],
   },
   uncoveredSection: 'Niet behandeld in de notities.',
+  omittedSection: 'Hier weggelaten.',
   rolePrefixes: {
     summary: 'samenvatting overzicht situatie conclusie',
     ask: 'besluit verzoek goedkeuring beslis',

@@ -64,6 +64,7 @@ export const formats: FormatText = {
     ],
   },
   uncoveredSection: 'Ikke omtalt i notatene.',
+  omittedSection: 'Utelatt her.',
   rolePrefixes: {
     summary: 'sammendrag oppsummering oversikt formål konklusjon',
     ask: 'beslutning vedtak forespør godkjenning søknad',

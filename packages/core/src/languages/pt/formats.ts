@@ -58,6 +58,7 @@ export const formats: FormatText = {
     ],
   },
   uncoveredSection: 'Não abordado nas notas.',
+  omittedSection: 'Omitido aqui.',
   rolePrefixes: {
     summary: 'resumo sumário situação conclusão',
     ask: 'decisão decisões pedido solicitaç aprovação',

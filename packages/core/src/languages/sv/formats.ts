@@ -61,6 +61,7 @@ export const formats: FormatText = {
     ],
   },
   uncoveredSection: 'Tas inte upp i anteckningarna.',
+  omittedSection: 'Utelämnat här.',
   rolePrefixes: {
     summary: 'sammanfattning översikt syfte slutsats',
     ask: 'beslut önskemål godkännande begäran',
