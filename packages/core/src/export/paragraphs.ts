@@ -1,7 +1,7 @@
 import { LIST_MARKER } from '../checks';
 import { sliceSpan, type TextSpan } from '../text/textSpan';
 
-export interface Paragraph extends TextSpan {
+interface Paragraph extends TextSpan {
   /** The span of a list item excludes its marker. */
   isListItem: boolean;
 }

@@ -18,7 +18,7 @@ const REFINEMENTS: readonly { task: RefinementTask; label: string }[] = [
 ];
 
 function describeRefinement(oldVersion: MemoVersion, newVersion: MemoVersion): string {
-  if (hasSameText(oldVersion, newVersion)) return 'The new version reads the same as the last.';
+  if (hasSameText(oldVersion, newVersion)) return 'Nothing to change. The memo reads the same.';
   const wordCount = formatQuantity(newVersion.wordCount, 'word');
   return `${SOURCE_LABELS[newVersion.source]}: ${wordCount}, was ${oldVersion.wordCount}`;
 }

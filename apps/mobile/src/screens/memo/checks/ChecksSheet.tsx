@@ -1,14 +1,19 @@
 import { findSourceLines, getPassages } from '@preread/core/checks';
 import { isUncoveredSection } from '@preread/core/formats';
-import type { CheckedMemo, MemoContent, TextLocation } from '@preread/core/records';
+import type { CheckedMemo, Language, MemoContent, TextLocation } from '@preread/core/records';
 import { splitSentences } from '@preread/core/text';
 import { Group, Row, Sheet } from '@/components/common';
 import { Check, FileText } from '@/components/icons';
 import type { TraceHandlers } from '../page/TracedParagraph';
 import { FlagGroup } from './FlagGroup';
 
-/** Each sentence of the memo, with the text of the matched figures in it. */
-function listSentences(content: MemoContent, figureLocations: readonly TextLocation[]) {
+interface Sentence {
+  text: string;
+  /** The text of each figure that matches the notes. */
+  figures: string[];
+}
+
+function listSentences(content: MemoContent, figureLocations: readonly TextLocation[]): Sentence[] {
   return getPassages(content).flatMap(({ text, sectionIndex }) => {
     if (isUncoveredSection(text)) return [];
     const locations = figureLocations.filter((location) => location.sectionIndex === sectionIndex);
@@ -19,6 +24,21 @@ function listSentences(content: MemoContent, figureLocations: readonly TextLocat
         .map(({ start, end }) => text.slice(start, end)),
     }));
   });
+}
+
+/** Keyed by the quoted source lines, because a title repeats the figures of a sentence. */
+function groupFiguresBySource(sentences: readonly Sentence[], notes: string, language: Language) {
+  const sentencesByQuote = new Map<string, Sentence>();
+  for (const { text, figures } of sentences) {
+    if (figures.length === 0) continue;
+    const quote = findSourceLines(text, notes, language)
+      .filter((line) => line.figures.length > 0)
+      .map(({ content }) => `“${content}”`)
+      .join('\n');
+    const earlierFigures = sentencesByQuote.get(quote)?.figures ?? [];
+    sentencesByQuote.set(quote, { text, figures: [...new Set([...earlierFigures, ...figures])] });
+  }
+  return [...sentencesByQuote];
 }
 
 interface ChecksSheetProps extends TraceHandlers {
@@ -32,24 +52,19 @@ interface ChecksSheetProps extends TraceHandlers {
 export function ChecksSheet(props: ChecksSheetProps) {
   const { version, notes, figureLocations, onOpenFlag, onOpenSources, onClose } = props;
   const sentences = listSentences(version, figureLocations);
-  const sentencesWithFigures = sentences.filter(({ figures }) => figures.length > 0);
-  const quoteSources = (sentence: string) =>
-    findSourceLines(sentence, notes, version.language)
-      .filter(({ figures }) => figures.length > 0)
-      .map(({ content }) => `“${content}”`)
-      .join('\n');
+  const figureRows = groupFiguresBySource(sentences, notes, version.language);
   return (
     <Sheet title="Checked against your notes" closeLabel="Done" onClose={onClose}>
       <FlagGroup title="To check" flags={version.flags} onOpenFlag={onOpenFlag} />
-      {sentencesWithFigures.length > 0 && (
+      {figureRows.length > 0 && (
         <Group title="Figures that match">
-          {sentencesWithFigures.map(({ text, figures }, index) => (
+          {figureRows.map(([quote, { text, figures }]) => (
             <Row
-              key={index}
+              key={quote}
               icon={Check}
               iconHue="green"
               label={figures.join(' · ')}
-              detail={quoteSources(text)}
+              detail={quote}
               onPress={() => onOpenSources(text)}
             />
           ))}

@@ -2,9 +2,10 @@ import { type FlagAnswer, resolveFlag } from '@preread/core/checks';
 import type { Flag, MemoContent, MemoVersion } from '@preread/core/records';
 import { splitSentences, type TextSpan } from '@preread/core/text';
 import { useState } from 'react';
-import { AppText, ConfirmationDialog, Group, Notice, Row, Sheet } from '@/components/common';
+import { AppText, Group, Notice, Row, Sheet } from '@/components/common';
 import { Check, Pencil, Trash, TriangleAlert } from '@/components/icons';
 import { useAppStore, useShowToast } from '@/hooks';
+import { DiscardEditDialog } from '../editing/DiscardEditDialog';
 import { MarkedText } from '../page/MarkedText';
 import { CorrectionForm } from './CorrectionForm';
 import { SourceLines } from './SourceLines';
@@ -99,14 +100,7 @@ export function FlagSheet({ flag, version, notes, onClose }: FlagSheetProps) {
         )}
       </Sheet>
       {isDiscardOpen && (
-        <ConfirmationDialog
-          title="Discard your correction?"
-          message="The memo stays as it is, and this point stays open."
-          confirmLabel="Discard correction"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
-          onCancel={() => setIsDiscardOpen(false)}
-        />
+        <DiscardEditDialog onConfirm={onClose} onCancel={() => setIsDiscardOpen(false)} />
       )}
     </>
   );

@@ -2,12 +2,13 @@ import { applyManualEdit } from '@preread/core/checks';
 import type { MemoContent, MemoVersion } from '@preread/core/records';
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ConfirmationDialog, TextButton } from '@/components/common';
+import { TextButton } from '@/components/common';
 import { HeaderActions } from '@/components/HeaderActions';
 import { useAppNavigation, useShowToast, useStores } from '@/hooks';
 import { selectMemo } from '@/stores';
 import { SPACE } from '@/theme';
 import { hasSameText } from '../memoContent';
+import { DiscardEditDialog } from './DiscardEditDialog';
 
 /** The title becomes one line, because it is an email's subject. A blank one keeps `oldTitle`. */
 function trimEdit({ title, sections }: MemoContent, oldTitle: string): MemoContent {
@@ -60,14 +61,7 @@ export const EditorHeader = memo(function EditorHeader({ version, notes }: Edito
         <TextButton label="Save" onPress={saveEdit} style={styles.button} />
       </HeaderActions>
       {isDiscardOpen && (
-        <ConfirmationDialog
-          title="Discard your edit?"
-          message="The memo goes back to how it was before you tapped Edit."
-          confirmLabel="Discard edit"
-          cancelLabel="Keep editing"
-          onConfirm={closeEditor}
-          onCancel={() => setIsDiscardOpen(false)}
-        />
+        <DiscardEditDialog onConfirm={closeEditor} onCancel={() => setIsDiscardOpen(false)} />
       )}
     </>
   );

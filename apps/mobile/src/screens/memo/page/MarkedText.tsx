@@ -13,16 +13,19 @@ interface MarkedTextProps {
 /** Inline text with bold figures and highlighted flags. Render it inside `AppText`. */
 export function MarkedText({ span, marks, onOpenFlag }: MarkedTextProps) {
   const styles = useStyles();
-  return splitAtMarks(span, marks).map(({ text, isFigure, flag }, index) => (
-    <Text
-      key={index}
-      accessibilityRole="text"
-      onPress={flag && onOpenFlag ? () => onOpenFlag(flag) : undefined}
-      style={[isFigure && styles.figure, flag && styles.flag]}
-    >
-      {text}
-    </Text>
-  ));
+  return splitAtMarks(span, marks).map(({ text, isFigure, flag }, index) => {
+    if (!isFigure && !flag) return text;
+    return (
+      <Text
+        key={index}
+        accessibilityRole="text"
+        onPress={flag && onOpenFlag ? () => onOpenFlag(flag) : undefined}
+        style={[isFigure && styles.figure, flag && styles.flag]}
+      >
+        {text}
+      </Text>
+    );
+  });
 }
 
 const useStyles = createThemedStyles((palette) => ({
