@@ -18,11 +18,6 @@ interface WordPattern {
   match: 'whole' | 'prefix' | 'suffix';
 }
 
-interface Phrase {
-  kind: CueKind;
-  patterns: WordPattern[];
-}
-
 /** Phrases are indexed by this many letters of their first word. */
 const KEY_LENGTH = 3;
 /** A negation at most this many words before a risk denies it: "no sign of data loss". */
