@@ -21,8 +21,14 @@ function runWriterTask(engine: Engine, evalCase: EvalCase, currentMemo?: Checked
   });
 }
 
-const METHODS = { preread: runWriterTask, 'map-reduce': writeByMapReduce, single: writeInOneCall };
-export type Method = keyof typeof METHODS;
+export type Method = 'preread' | 'map-reduce' | 'single';
+type MethodRunner = (engine: Engine, evalCase: EvalCase) => Promise<MemoContent | CheckedMemo>;
+
+const METHODS: Record<Method, MethodRunner> = {
+  preread: runWriterTask,
+  'map-reduce': writeByMapReduce,
+  single: writeInOneCall,
+};
 
 export interface MethodResult extends Partial<MemoScore> {
   file: string;
@@ -52,10 +58,7 @@ export async function runMethod(
   const recordingEngine = recordCalls(engine);
   const { calls } = recordingEngine;
   const startTime = performance.now();
-  const memo: MemoContent | CheckedMemo | null = await METHODS[method](
-    recordingEngine,
-    evalCase,
-  ).catch(ignoreModelError);
+  const memo = await METHODS[method](recordingEngine, evalCase).catch(ignoreModelError);
   const seconds = (performance.now() - startTime) / 1000;
   const inputTokens = calls.reduce((sum, call) => sum + call.inputTokens, 0);
   const outputTokens = calls.reduce((sum, call) => sum + call.outputTokens, 0);
