@@ -10,6 +10,7 @@ export type FigureKind =
   | 'period'
   | 'ordinal'
   | 'fraction'
+  | 'magnitude'
   | 'identifier';
 
 export interface Figure extends TextSpan {

@@ -246,3 +246,22 @@ test.each([
 ])('%s: %j has another subject than %j', (language, notes, text, figure) => {
   expect(runGuard(language, notes, text)).toEqual({ text, flags: [[figure, 'misplaced']] });
 });
+
+test.each([
+  ['en', 'pipeline is up', 'The pipeline doubled.', 'doubled'],
+  ['en', 'customers complained', 'Hundreds of customers complained.', 'Hundreds'],
+  ['no', 'kostnadene er doblet', 'Kostnadene er halvert.', 'halvert'],
+  ['de', 'Umsatz verdoppelt', 'Der Umsatz hat sich verdreifacht.', 'verdreifacht'],
+  ['fr', 'ventes en hausse', 'Les ventes ont doublé.', 'doublé'],
+])('flags an invented magnitude (%s): %s', (language, notes, text, expectedText) => {
+  expect(runGuard(language, notes, text).flags).toEqual([[expectedText, 'notFound']]);
+});
+
+test.each([
+  ['en', 'want to double sales', 'The plan is doubling sales.'],
+  ['en', 'more focus on retail', 'The company is doubling down on retail.'],
+  ['en', 'revenue is counted properly', 'Revenue is not double counted.'],
+  ['fr', 'risque de saisie', 'Il y a un risque de double saisie.'],
+])('leaves a supported or idiomatic magnitude unchanged (%s): %s', (language, notes, text) => {
+  expect(runGuard(language, notes, text)).toEqual({ text, flags: [] });
+});

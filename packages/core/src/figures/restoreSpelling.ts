@@ -40,6 +40,8 @@ function adaptSpelling(figure: ParsedFigure, source: Source, language: Language)
   const coversOtherWords =
     kind !== figure.kind && [kind, figure.kind].some((item) => WIDER_KINDS.has(item));
   if (source.text === null || coversOtherWords) return figure.text;
+  // A magnitude is often a verb, whose form the memo's sentence decides.
+  if (kind === 'magnitude') return figure.text;
   if (!numeral || !figure.numeral) {
     const isForeignPhrase =
       (kind === 'duration' || kind === 'period' || !DIGIT.test(source.text)) &&

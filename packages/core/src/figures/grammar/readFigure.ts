@@ -56,6 +56,13 @@ function readFraction(stream: TokenStream, first: number): ParsedFigure | null {
   };
 }
 
+function readMagnitude(stream: TokenStream, first: number): ParsedFigure | null {
+  const magnitude = stream.matchTerm(first, 'magnitude');
+  if (!magnitude) return null;
+  const { value, next, doubt } = magnitude;
+  return { ...stream.createFigure('magnitude', `magnitude ${value}`, first, next), doubt };
+}
+
 /** Lists what else an amount can be: "19.30" a time, "2." an ordinal, "SOC 2" the name "SOC2". */
 function listOtherReadings(stream: TokenStream, first: number, amount: Amount): string[] {
   const { text, next } = amount;
@@ -103,6 +110,7 @@ const READERS = [
   readDigitChain,
   readAccountingAmount,
   readFraction,
+  readMagnitude,
   readAmounts,
   readOrdinalFigure,
   readIdentifier,

@@ -13,6 +13,7 @@ const OPENING_ROLES = new Set<Role>([
   'cardinal',
   'ordinal',
   'fraction',
+  'magnitude',
   'currency',
   'month',
   'weekday',

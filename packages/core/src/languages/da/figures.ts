@@ -14,6 +14,8 @@ export const figures: FigureLexicon = {
     ordinal:
       '1=første anden|andet tredje fjerde femte sjette syvende ottende niende tiende ellevte tolvte trettende fjortende femtende sekstende syttende attende nittende tyvende 30=tredivte',
     fraction: '1/2=halvdelen 1/3=en_tredjedel 2/3=to_tredjedele 1/4=en_fjerdedel',
+    magnitude:
+      '2x=fordoblet|fordobling|fordoble|fordobles 3x=tredoblet|tredobling|tredoble 0.5x=halveret|halvering|halvere|halveres 10s=snesevis 100s=hundredvis 1000s=tusindvis',
     scale: '3=tusind|tusinde 6=million|millioner|mill. 9=milliard|milliarder|mia.',
     currency:
       'DKK=kr.|krone|kroner|danske_kroner DKK:3=tkr.|t.kr. DKK:6=mkr. USD=dollar|dollars GBP=pund NOK=norske_kroner SEK=svenske_kroner',

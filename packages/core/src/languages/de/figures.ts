@@ -7,7 +7,7 @@ export const figures: FigureLexicon = {
   hasCompoundNumbers: true,
   localCurrency: 'EUR',
   lookalikes:
-    'eins erste ersten erster erstes zweite zweiten zweiter zweites dritte dritten dritter drittes achte achten jan am an ans des sei otto ten of',
+    'doppelt eins erste ersten erster erstes zweite zweiten zweiter zweites dritte dritten dritter drittes achte achten jan am an ans des sei otto ten of',
   articles: 'ein eine einen einem einer eines',
   tables: {
     cardinal:
@@ -16,6 +16,8 @@ export const figures: FigureLexicon = {
       '1=erste|ersten|erster|erstes zweite|zweiten|zweiter|zweites dritte|dritten|dritter|drittes vierte|vierten|vierter|viertes fünfte|fünften sechste|sechsten siebte|siebten achte|achten neunte|neunten zehnte|zehnten elfte|elften zwölfte|zwölften dreizehnten vierzehnten fünfzehnten sechzehnten siebzehnten achtzehnten neunzehnten zwanzigsten 30=dreißigsten',
     fraction:
       '1/2=hälfte 1/3=ein_drittel|einem_drittel 2/3=zwei_drittel|zwei_dritteln 1/4=ein_viertel|einem_viertel',
+    magnitude:
+      '2x=verdoppelt|verdoppelte|verdoppelten|verdoppeln|verdopplung|verdoppelung|doppelt 3x=verdreifacht|verdreifachte|verdreifachen 0.5x=halbiert|halbierte|halbieren|halbierung 10s=dutzende 100s=hunderte 1000s=tausende',
     scale: '3=tausend|tsd. 6=million|millionen|mill. 9=milliarde|milliarden 12=billion|billionen',
     currency: 'USD=dollar|us_dollar GBP=pfund CHF=franken|schweizer_franken',
     unit: '%=prozent|proz. pp=prozentpunkt|prozentpunkte|prozentpunkten|%_punkte bps=basispunkte|basispunkten x=fach|fache|fachen second=sekunde|sekunden minute=minute|minuten hour=stunde|stunden|std. day=tag|tage|tagen workday=werktage|werktagen|arbeitstage|arbeitstagen week=woche|wochen month=monat|monate|monaten|mon. quarter=quartal|quartale|quartalen year=jahr|jahre|jahren|jahres|jährige|jährigen t=tonne|tonnen m=meter|metern km=kilometer m2=qm|quadratmeter',

@@ -6,7 +6,7 @@ export const figures: FigureLexicon = {
   hasDotOrdinals: false,
   hasCompoundNumbers: false,
   lookalikes:
-    'half one first second third may march jan mar sat sun to fire once due seize cent sex elf otto tres dos time real pond mill set out ago man fin gen an med over a al par pro tot a_third',
+    'double twice triple half one first second third may march jan mar sat sun to fire once due seize cent sex elf otto tres dos time real pond mill set out ago man fin gen an med over a al par pro tot a_third',
   articles: 'a an',
   tables: {
     cardinal:
@@ -14,6 +14,8 @@ export const figures: FigureLexicon = {
     ordinal:
       '1=first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth 30=thirtieth',
     fraction: '1/2=half|one_half 1/3=a_third|one_third 2/3=two_thirds 1/5=a_fifth|one_fifth',
+    magnitude:
+      '2x=doubled|doubles|doubling|double|twice 3x=tripled|tripling|trebled|triple 0.5x=halved|halving|halve 10s=dozens 100s=hundreds 1000s=thousands_of',
     scale: '3=thousand|grand 6=million|millions|mil|mm 9=billion|billions|bil 12=trillion|tn|trn',
     currency:
       'USD=dollar|dollars|us_dollars|bucks GBP=pound|pounds|pounds_sterling|quid NOK=norwegian_kroner SEK=swedish_kronor DKK=danish_kroner CHF=swiss_francs CAD=canadian_dollars AUD=australian_dollars',
@@ -53,7 +55,7 @@ export const figures: FigureLexicon = {
     clockSuffix: "o'clock",
     accountingLeader: 'result income profit earnings net variance flow was were is of at to',
     idiom:
-      'net_zero zero_trust zero_tolerance six_sigma big_four no_one black_friday cyber_monday year_to_date year_on_year year_over_year year_end quarter_to_date quarter_on_quarter quarter_end month_to_date month_on_month month_over_month month_end week_on_week day_to_day need_to needs_to has_to want_to wants_to going_to due_to time_to go_to nice_to able_to how_to to_do to_be to_the',
+      'doubled_down doubles_down doubling_down double_down double_check net_zero zero_trust zero_tolerance six_sigma big_four no_one black_friday cyber_monday year_to_date year_on_year year_over_year year_end quarter_to_date quarter_on_quarter quarter_end month_to_date month_on_month month_over_month month_end week_on_week day_to_day need_to needs_to has_to want_to wants_to going_to due_to time_to go_to nice_to able_to how_to to_do to_be to_the',
     benchmark:
       'plan planned target targeted budget budgeted forecast goal expected guidance limit covenant threshold',
     reportingWord:

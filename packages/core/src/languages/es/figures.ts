@@ -7,7 +7,7 @@ export const figures: FigureLexicon = {
   hasCompoundNumbers: false,
   localCurrency: 'EUR',
   lookalikes:
-    'uno primer primero primera segundo segunda tercer tercero tercera cuarto mar ago ten ni ti en fin',
+    'duplicado triplicado uno primer primero primera segundo segunda tercer tercero tercera cuarto mar ago ten ni ti en fin',
   articles: 'un una',
   tables: {
     cardinal:
@@ -15,6 +15,8 @@ export const figures: FigureLexicon = {
     ordinal:
       '1=primer|primero|primera segundo|segunda tercer|tercero|tercera cuarto|cuarta quinto|quinta sexto|sexta séptimo|séptima octavo|octava noveno|novena décimo',
     fraction: '1/2=mitad 1/3=un_tercio 2/3=dos_tercios 1/4=una_cuarta_parte',
+    magnitude:
+      '2x=duplicó|duplicaron|duplicar|duplicado 3x=triplicó|triplicaron|triplicar|triplicado 10s=decenas_de 100s=cientos_de 1000s=miles_de',
     scale: '3=mil 6=millón|millones|mill. 12=billón|billones',
     currency: 'USD=dólar|dólares GBP=libras',
     unit: '%=por_ciento|por_cien pp=punto_porcentual|puntos_porcentuales bps=puntos_básicos|pb x=veces second=segundos minute=minuto|minutos hour=hora|horas day=día|días workday=días_hábiles|días_laborables week=semana|semanas month=mes|meses quarter=trimestre|trimestres year=año|años t=tonelada|toneladas m=metros km=kilómetros m2=metros_cuadrados',

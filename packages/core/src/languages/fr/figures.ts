@@ -7,7 +7,7 @@ export const figures: FigureLexicon = {
   hasCompoundNumbers: false,
   localCurrency: 'EUR',
   lookalikes:
-    'premier première deuxième second seconde troisième jan des mon ton tres tva dos mes mal ni un_tiers',
+    'double doubles triple triples premier première deuxième second seconde troisième jan des mon ton tres tva dos mes mal ni un_tiers',
   articles: 'un une',
   tables: {
     cardinal:
@@ -15,6 +15,8 @@ export const figures: FigureLexicon = {
     ordinal:
       '1=premier|première deuxième|second|seconde troisième quatrième cinquième sixième septième huitième neuvième dixième',
     fraction: '1/2=moitié 1/3=un_tiers 2/3=deux_tiers 1/4=un_quart',
+    magnitude:
+      '2x=doublé|doublés|doublée|doubler|doublement 3x=triplé|triplés|triplée|tripler 10s=des_dizaines 100s=des_centaines 1000s=des_milliers',
     scale: '3=mille 6=million|millions 9=milliard|milliards|md|mds',
     currency: 'USD=dollar|dollars GBP=livres_sterling CHF=francs|francs_suisses',
     unit: '%=pour_cent|pourcent pp=point_de_pourcentage|points_de_pourcentage bps=points_de_base|pb|pdb x=fois second=secondes minute=minute|minutes|mn hour=heure|heures day=jour|jours|j workday=jours_ouvrés|jours_ouvrables week=semaine|semaines|sem. month=mois quarter=trimestre|trimestres year=an|ans|année|années t=tonne|tonnes m=mètres km=kilomètres m2=mètres_carrés',

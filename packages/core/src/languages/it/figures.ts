@@ -15,6 +15,8 @@ export const figures: FigureLexicon = {
     ordinal:
       '1=primo|prima secondo|seconda terzo|terza quarto|quarta quinto|quinta sesto|sesta settimo|settima ottavo|ottava nono|nona decimo|decima',
     fraction: '1/2=la_metà 1/3=un_terzo 2/3=due_terzi 1/4=un_quarto',
+    magnitude:
+      '2x=raddoppiato|raddoppiati|raddoppiata|raddoppiate|raddoppiare|raddoppio 3x=triplicato|triplicati|triplicata|triplicate|triplicare 0.5x=dimezzato|dimezzati|dimezzata|dimezzate|dimezzare 10s=decine 100s=centinaia 1000s=migliaia',
     scale: '3=mila 6=milione|milioni 9=miliardo|miliardi',
     currency: 'USD=dollaro|dollari GBP=sterline CHF=franchi',
     unit: '%=per_cento|percento pp=punto_percentuale|punti_percentuali bps=punti_base|pb x=volte second=secondi minute=minuto|minuti hour=ore day=giorno|giorni|gg workday=giorni_lavorativi week=settimana|settimane month=mese|mesi quarter=trimestre|trimestri year=anno|anni t=tonnellate m=metri km=chilometri m2=mq|metri_quadrati|metri_quadri',

@@ -13,6 +13,8 @@ export const figures: FigureLexicon = {
       '0=nul een|één twee drie vier vijf zes zeven acht negen tien elf twaalf dertien veertien vijftien zestien zeventien achttien negentien twintig 30=dertig 40=veertig 50=vijftig 60=zestig 70=zeventig 80=tachtig 90=negentig 100=honderd 1000=duizend 0.5=eenhalf|een_half|een_halve 1.5=anderhalf|anderhalve',
     ordinal: '1=eerste tweede derde vierde vijfde zesde zevende achtste negende tiende',
     fraction: '1/2=helft 1/3=een_derde 2/3=twee_derde 1/4=een_kwart',
+    magnitude:
+      '2x=verdubbeld|verdubbelde|verdubbelden|verdubbelen|verdubbeling 3x=verdrievoudigd|verdrievoudigde|verdrievoudigen 0.5x=gehalveerd|halveerde|halveren|halvering 10s=tientallen 100s=honderden 1000s=duizenden',
     scale: '3=duizend|mille 6=miljoen 9=miljard 12=biljoen',
     currency: 'USD=dollar GBP=pond',
     unit: '%=procent pp=procentpunt|procentpunten|%_punt bps=basispunten x=keer|maal second=seconde|seconden minute=minuut|minuten hour=uur|uren|u day=dag|dagen workday=werkdagen week=week|weken month=maand|maanden|mnd. quarter=kwartaal|kwartalen year=jaar|jaren|jr.|jarig|jarige m=meter km=kilometer m2=vierkante_meter',

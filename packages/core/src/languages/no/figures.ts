@@ -6,7 +6,7 @@ export const figures: FigureLexicon = {
   hasDotOrdinals: true,
   hasCompoundNumbers: true,
   localCurrency: 'NOK',
-  lookalikes: 'første andre annet annen tredje jan mar jul nok ten fine mon',
+  lookalikes: 'doble første andre annet annen tredje jan mar jul nok ten fine mon',
   articles: 'en ei et',
   tables: {
     cardinal:
@@ -15,6 +15,8 @@ export const figures: FigureLexicon = {
       '1=første andre|annet|annen tredje fjerde femte sjette sjuende|syvende åttende niende tiende ellevte tolvte trettende fjortende femtende sekstende syttende attende nittende tjuende 30=trettiende',
     fraction:
       '1/2=halvparten 1/3=en_tredjedel|en_tredel 2/3=to_tredjedeler|to_tredeler 1/4=en_fjerdedel',
+    magnitude:
+      '2x=doblet|fordoblet|dobling|doble|dobles|dobler 3x=tredoblet|tredobling|tredoble 0.5x=halvert|halverte|halvering|halvere|halveres 10s=titalls 100s=hundrevis 1000s=tusenvis',
     scale: '3=tusen 6=million|millioner|mill. 9=milliard|milliarder',
     currency:
       'NOK=kr.|krone|kroner|norske_kroner NOK:3=tkr|kkr NOK:6=mkr USD=dollar GBP=pund SEK=svenske_kroner DKK=danske_kroner',

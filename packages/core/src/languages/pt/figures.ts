@@ -14,6 +14,8 @@ export const figures: FigureLexicon = {
     ordinal:
       '1=primeiro|primeira segundo|segunda terceiro|terceira quarto|quarta quinto|quinta sexto|sexta sétimo|sétima oitavo|oitava nono|nona décimo|décima',
     fraction: '1/2=metade 1/3=um_terço 2/3=dois_terços 1/4=um_quarto',
+    magnitude:
+      '2x=dobrou|dobraram|dobrar|duplicou|duplicaram|duplicar 3x=triplicou|triplicaram|triplicar 10s=dezenas 100s=centenas 1000s=milhares',
     scale: '3=mil 6=milhão|milhões|mi 9=bilhão|bilhões|bi',
     currency: 'BRL=reais USD=dólar|dólares GBP=libras',
     unit: '%=por_cento pp=ponto_percentual|pontos_percentuais bps=pontos_base|pb x=vezes second=segundos minute=minuto|minutos hour=hora|horas day=dia|dias workday=dias_úteis week=semana|semanas month=mês|meses quarter=trimestre|trimestres year=ano|anos t=tonelada|toneladas m=metros km=quilómetros|quilômetros m2=metros_quadrados',

@@ -14,6 +14,8 @@ export interface FigureTables {
   cardinal: WordTable;
   ordinal: WordTable;
   fraction: WordTable;
+  /** Words that state a size without a number, such as "doubled" and "hundreds". */
+  magnitude: WordTable;
   /** Values are powers of ten. */
   scale: WordTable;
   /** Values are ISO codes, followed by `:exponent` when the spelling includes a scale. */

@@ -14,6 +14,8 @@ export const figures: FigureLexicon = {
     ordinal:
       '1=första|förste andra tredje fjärde femte sjätte sjunde åttonde nionde tionde elfte tolfte trettonde fjortonde femtonde sextonde sjuttonde artonde nittonde tjugonde 30=trettionde',
     fraction: '1/2=hälften 1/3=en_tredjedel 2/3=två_tredjedelar 1/4=en_fjärdedel',
+    magnitude:
+      '2x=fördubblats|fördubblades|fördubblat|fördubblad|fördubbling|fördubbla|fördubblas|dubblat 3x=tredubblats|tredubblades|tredubblat|tredubbla 0.5x=halverats|halverades|halverat|halverad|halvering|halvera|halveras 10s=tiotals 100s=hundratals 1000s=tusentals',
     scale: '3=tusen 6=miljon|miljoner|milj. 9=miljard|miljarder|mdr|md',
     currency:
       'SEK=kr|krona|kronor|svenska_kronor SEK:3=tkr|kkr SEK:6=mkr|mnkr SEK:9=mdkr USD=dollar GBP=pund NOK=norska_kronor DKK=danska_kronor',
