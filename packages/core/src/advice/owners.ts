@@ -31,7 +31,7 @@ function isAssignee(word: TextSpan, clause: Clause, statement: Statement): boole
   );
 }
 
-export function namesOwner(statement: Statement): boolean {
+function detectOwner(statement: Statement): boolean {
   if (hasLabel(statement, 'owner')) return true;
   if (statement.cues.has('missingOwner')) return false;
   if (statement.cues.has('owner') || MENTION.test(statement.text)) return true;
@@ -42,6 +42,15 @@ export function namesOwner(statement: Statement): boolean {
         (word) => /^\p{Lu}/u.test(word.text) && isAssignee(word, clause, statement),
       ),
     );
+}
+
+const ownershipByStatement = new WeakMap<Statement, boolean>();
+
+/** Cached, because one statement can be related to many risks. */
+export function namesOwner(statement: Statement): boolean {
+  const isOwned = ownershipByStatement.get(statement) ?? detectOwner(statement);
+  ownershipByStatement.set(statement, isOwned);
+  return isOwned;
 }
 
 /** A response shares few words with its risk: "charged twice", "Hanna is checking the charges". */

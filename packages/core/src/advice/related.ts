@@ -4,6 +4,7 @@ import { hasLabel, hasTopic, isAsk, isRisk } from './predicates';
 import type { NoteStatement, Statement } from './statements';
 
 const MAX_FOLLOW_UP_COUNT = 3;
+const MAX_RELATED_COUNT = 12;
 /** A statement with this few keywords, such as "Deadline 5 May", depends on the one before it. */
 const MAX_FRAGMENT_STEM_COUNT = 2;
 /** A stem in more statements than this does not identify a subject by itself. */
@@ -46,8 +47,11 @@ export function findRelated<S extends Statement>(
     return isDistinctive ? sharedStems.length / Math.min(stems.length, subject.stems.length) : 0;
   }
   const matches = statements
-    .filter((statement) => getShare(statement) >= minShare)
-    .sort((left, right) => getShare(right) - getShare(left));
+    .map((statement) => ({ statement, share: getShare(statement) }))
+    .filter(({ share }) => share >= minShare)
+    .sort((left, right) => right.share - left.share)
+    .slice(0, MAX_RELATED_COUNT)
+    .map(({ statement }) => statement);
   return [...new Set([...getPassage(subject, statements), ...matches])];
 }
 

@@ -9,6 +9,7 @@ import { splitWords } from '../notes/words';
 import { countWords } from '../text';
 import type { TaskContext } from '../writer/taskContext';
 import { toSingleLine } from './appendAnswers';
+import { splitQuote } from './quoteSubject';
 import { isInventionFlag } from './request';
 
 /** A text that code has decided on and the model rewords. */
@@ -102,7 +103,8 @@ export async function wordDrafts(
   const wordings = drafts.length > 0 ? await context.fillSlots(request) : [];
   return (draft) => {
     const wording = wordings[drafts.indexOf(draft)];
-    if (!wording || wording === draft.fallback) return draft.fallback;
+    // Quotation marks promise the author's exact words, which only the draft is sure to have.
+    if (!wording || splitQuote(wording).quote !== null) return draft.fallback;
     return guardWording(wording, draft, context) ?? draft.fallback;
   };
 }

@@ -126,6 +126,7 @@ test.each([
   ['an invented date', 'Must the board approve the warehouse by 9 June?'],
   ['a figure from another line', 'By when must the board approve 11.8M?'],
   ['an invented name', 'By when must Sarah approve the warehouse?'],
+  ['an altered quote', '“Approve the cheap warehouse” – By when?'],
   ['no question', 'The board must approve the warehouse.'],
 ])('falls back to the draft when the wording has %s', async (_fault, wording) => {
   const [{ question }] = await askCoach(createScriptedModel(wording), buildRequest(UNDATED_ASK));

@@ -56,6 +56,15 @@ test('answers from a line of the notes that the memo leaves out', async () => {
   });
 });
 
+test('a coach answer that the memo states is not offered as omitted news', async () => {
+  const notes = `${MISS}\nQ: What caused the revenue gap against plan?\nA: two deals slipped`;
+  const request = buildVersionRequest(notes, { ...SECTIONS, results: 'Two deals slipped.' });
+  const { items } = await askToughQuestions(createRuleModel(), request);
+  expect(
+    items.filter(({ question, isAnswered }) => isAnswered && question.includes('bad news')),
+  ).toEqual([]);
+});
+
 test('says so when the notes do not hold the answer', async () => {
   expect(await askFirstQuestion(MISS)).toMatchObject({
     answer: "Your notes don't hold the answer. Find out before the meeting.",

@@ -1,5 +1,4 @@
 import type { ChallengeName } from '../../languages/schema/advice';
-import type { FormatKey } from '../memoFormat';
 import { namesOwner } from '../owners';
 import {
   hasAmount,
@@ -30,7 +29,9 @@ export interface ChallengeRule {
 }
 
 const isMainAsk: Predicate = (statement) =>
-  isAsk(statement) && !['summary', 'context', 'nextSteps'].includes(statement.role);
+  isAsk(statement) &&
+  !isListedRisk(statement) &&
+  !['summary', 'context', 'nextSteps'].includes(statement.role);
 
 const isForecast: Predicate = (statement) =>
   hasTopic(statement, 'forecast') &&
@@ -115,103 +116,3 @@ export const CHALLENGE_RULES: Record<ChallengeName, ChallengeRule> = {
   slippage: { isSubject: isDatedStep, isAnswer: matchTopic('consequence') },
   worstCase: { isSubject: isListedRisk, isAnswer: matchAll(isRisk, matchFigure('money')) },
 };
-
-/** What each format's audience asks, hardest first. */
-export const CHALLENGES_BY_FORMAT: Record<FormatKey, readonly ChallengeName[]> = {
-  'board-update': [
-    'cause',
-    'funding',
-    'response',
-    'forecast',
-    'justification',
-    'refusal',
-    'worstCase',
-    'runway',
-    'confirmation',
-    'driver',
-    'owner',
-    'alternatives',
-    'slippage',
-  ],
-  'executive-weekly': [
-    'cause',
-    'response',
-    'justification',
-    'refusal',
-    'slippage',
-    'owner',
-    'driver',
-    'funding',
-    'worstCase',
-    'confirmation',
-  ],
-  'investor-memo': [
-    'runway',
-    'cause',
-    'driver',
-    'response',
-    'forecast',
-    'confirmation',
-    'slippage',
-    'worstCase',
-    'justification',
-  ],
-  'war-room-brief': [
-    'cause',
-    'impact',
-    'confirmation',
-    'notice',
-    'response',
-    'refusal',
-    'owner',
-    'worstCase',
-    'slippage',
-    'funding',
-  ],
-  'one-to-one': [
-    'commitment',
-    'example',
-    'cause',
-    'confirmation',
-    'justification',
-    'refusal',
-    'owner',
-  ],
-  'decision-brief': [
-    'justification',
-    'alternatives',
-    'refusal',
-    'funding',
-    'reversal',
-    'assumption',
-    'response',
-    'dissent',
-    'worstCase',
-    'slippage',
-  ],
-  custom: [
-    'cause',
-    'justification',
-    'response',
-    'funding',
-    'forecast',
-    'refusal',
-    'assumption',
-    'confirmation',
-    'worstCase',
-    'driver',
-    'owner',
-    'slippage',
-  ],
-};
-
-/** Five of these need no subject, so that the shortest memo still gets a full set. */
-export const GENERAL_CHALLENGES: readonly ChallengeName[] = [
-  'omission',
-  'benchmark',
-  'nextStep',
-  'evidence',
-  'request',
-  'relevance',
-  'dissent',
-];

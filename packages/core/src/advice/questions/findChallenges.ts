@@ -9,7 +9,9 @@ import { findSecondPoint } from '../quoteSubject';
 import { findRelated, findRelatedLines, MIN_LOOSE_SHARE } from '../related';
 import { isInventionFlag } from '../request';
 import { readMemoStatements, readNoteStatements, type Statement } from '../statements';
-import { CHALLENGE_RULES, CHALLENGES_BY_FORMAT, GENERAL_CHALLENGES } from './challengeRules';
+import { toSearchText } from '../topics';
+import { CHALLENGES_BY_FORMAT, GENERAL_CHALLENGES } from './audiences';
+import { CHALLENGE_RULES } from './challengeRules';
 
 const MAX_SUBJECTS_PER_CHALLENGE = 3;
 const MAX_FACT_COUNT = 2;
@@ -45,7 +47,9 @@ function collectSources(memo: CheckedMemo, notes: string): Sources {
     (sentence) =>
       !sentence.text.endsWith('?') && !inventionFlags.some((flag) => isInSentence(flag, sentence)),
   );
-  const isStated = ({ stems }: Statement) =>
+  const memoSearchText = sentences.map(({ searchText }) => searchText).join('');
+  const isStated = ({ text, stems }: Statement) =>
+    memoSearchText.includes(toSearchText(text)) ||
     sentences.some((sentence) => getCoverage(stems, sentence.stems) >= MIN_STATED_COVERAGE);
   const lines = readNoteStatements(notes, language);
   const omittedLines = lines

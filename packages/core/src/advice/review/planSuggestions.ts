@@ -17,6 +17,7 @@ import { collectFindings } from './collectFindings';
 import { type Finding, getFindingId } from './finding';
 import { NO_REQUEST_ADVICE, REMEDIES, type Remedy } from './remedies';
 import { ANSWER_PLACEHOLDER, replaceTarget } from './replacement';
+import { scoreFindings } from './scoreMemo';
 
 const MAX_SUGGESTION_COUNT = 6;
 /** With no sentence to relate it to, a line must be one that a board needs. */
@@ -95,17 +96,16 @@ function isRestatedBy(subject: Statement, line: Statement): boolean {
   return hasFigures && getCoverage(subject.stems, line.stems) >= MIN_RESTATED_COVERAGE;
 }
 
-/** Whether the check behind `suggestion` passes once it is applied. */
+/** Whether applying `suggestion` makes its check pass, without lowering the score elsewhere. */
 export function resolvesFinding(suggestion: Suggestion, memo: CheckedMemo): boolean {
-  // The flags' offsets are those of the unchanged text.
-  const changedMemo = { ...memo, ...replaceTarget(memo, suggestion), flags: [] };
+  // Flags are left out of both, because their offsets are those of the unchanged text.
+  const before = collectFindings({ ...memo, flags: [] });
+  const after = collectFindings({ ...memo, ...replaceTarget(memo, suggestion), flags: [] });
   const countPassed = (findings: Finding[]) => findings.filter(({ isPassed }) => isPassed).length;
-  const findings = collectFindings(changedMemo);
-  const isStillFailed = findings.some(
-    (finding) => !finding.isPassed && getFindingId(finding) === suggestion.id,
-  );
   return (
-    !isStillFailed && countPassed(findings) > countPassed(collectFindings({ ...memo, flags: [] }))
+    after.every((finding) => finding.isPassed || getFindingId(finding) !== suggestion.id) &&
+    countPassed(after) > countPassed(before) &&
+    scoreFindings(after).overall >= scoreFindings(before).overall
   );
 }
 
@@ -164,7 +164,8 @@ export function planSuggestions(memo: CheckedMemo, notes: string): SuggestionPla
 
   const needsAnswer = ({ draft }: SuggestionPlan) => Number(draft.kind === 'question');
   return collectFindings(memo)
-    .filter(({ isPassed }) => !isPassed)
+    .filter(({ isPassed, checkName }) => !isPassed && checkName in REMEDIES)
+    .slice(0, MAX_SUGGESTION_COUNT)
     .flatMap(planFinding)
     .sort((left, right) => needsAnswer(left) - needsAnswer(right))
     .filter(({ id }, index, plans) => plans.findIndex((other) => other.id === id) === index)

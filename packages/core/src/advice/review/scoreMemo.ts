@@ -1,8 +1,9 @@
 import type { CheckedMemo, Review, ReviewCheck } from '../../records';
 import { collectFindings } from './collectFindings';
-import type { CheckName } from './finding';
+import type { CheckName, Finding } from './finding';
 
 type Category = ReviewCheck['category'];
+type Scores = Pick<Review, Category | 'overall' | 'checks'>;
 
 /** Points of the overall score for each point of a sub-score. They add up to 10. */
 export const SCORE_WEIGHTS: Record<Category, number> = { ask: 4, evidence: 3, risks: 3 };
@@ -25,8 +26,8 @@ const CHECKS: Record<CheckName, readonly [Category, passedLabel: string, failedL
 };
 
 /** Each sub-score is the share of its checks that pass. */
-export function scoreMemo(memo: CheckedMemo): Pick<Review, Category | 'overall' | 'checks'> {
-  const checks = collectFindings(memo).map(({ checkName, isPassed, subject }): ReviewCheck => {
+export function scoreFindings(findings: readonly Finding[]): Scores {
+  const checks = findings.map(({ checkName, isPassed, subject }): ReviewCheck => {
     const [category, passedLabel, failedLabel = passedLabel] = CHECKS[checkName];
     // The ask's checks share one sentence, which the first of them shows.
     const showsSentence = category !== 'ask' || checkName === 'decision';
@@ -47,4 +48,8 @@ export function scoreMemo(memo: CheckedMemo): Pick<Review, Category | 'overall' 
   const overall =
     ask * SCORE_WEIGHTS.ask + evidence * SCORE_WEIGHTS.evidence + risks * SCORE_WEIGHTS.risks;
   return { overall, ask, evidence, risks, checks };
+}
+
+export function scoreMemo(memo: CheckedMemo): Scores {
+  return scoreFindings(collectFindings(memo));
 }
