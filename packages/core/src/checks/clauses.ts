@@ -1,10 +1,11 @@
 import type { Figure } from '../figures';
 import type { CueKind, NoteLine, NotesAnalysis } from '../notes';
 import { matchCues } from '../notes/cues';
-import { selectKeywords } from '../notes/keywords';
+import { getStemmer } from '../notes/keywords';
 import { findSpanAt, findSpansIn, type Range } from '../notes/spans';
 import type { Language } from '../records';
 import { foldText, splitSentences, type TextSpan } from '../text';
+import { matchSpans } from '../text/textSpan';
 
 export interface Cue extends TextSpan {
   kind: CueKind;
@@ -26,27 +27,25 @@ export interface Clause extends TextSpan {
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 const CLAUSE_SEPARATOR = /[,:]\s|[;()?—]|\s[-–]\s/;
 
+/** The text of `span` between two offsets in the text that holds it. */
+function sliceText(span: TextSpan, start: number, end: number): string {
+  return span.text.slice(start - span.start, end - span.start);
+}
+
 export function splitClauses(
   sentence: TextSpan,
   figures: readonly Range[],
   languages: readonly Language[],
   cueLanguages = languages,
 ): Clause[] {
-  const slice = (start: number, end: number) => ({
-    text: sentence.text.slice(start - sentence.start, end - sentence.start),
-    start,
-    end,
+  const tokens = matchSpans(sentence, WORD);
+  const words = foldText(tokens.map(({ text }) => text).join(' ')).split(' ');
+  const stems = words.map(getStemmer(languages));
+  const cues = matchCues(words, cueLanguages).map((match): Cue => {
+    const start = tokens[match.start]?.start ?? 0;
+    const end = tokens[match.end - 1]?.end ?? 0;
+    return { kind: match.kind, text: sliceText(sentence, start, end), start, end };
   });
-  const tokens = [...sentence.text.matchAll(WORD)].map(({ 0: text, index }) => ({
-    word: foldText(text),
-    start: sentence.start + index,
-    end: sentence.start + index + text.length,
-  }));
-  const words = tokens.map(({ word }) => word);
-  const cues = matchCues(words, cueLanguages).map(({ kind, start, end }) => ({
-    kind,
-    ...slice(tokens[start]?.start ?? 0, tokens[end - 1]?.end ?? 0),
-  }));
 
   const clauseStarts = new Set([
     ...splitSentences(sentence.text).map(({ start }) => sentence.start + start),
@@ -54,31 +53,32 @@ export function splitClauses(
   ]);
 
   const ranges: (Range & { keywords: Keyword[] })[] = [];
-  for (const token of tokens) {
+  tokens.forEach((token, index) => {
     const figure = findSpanAt(figures, token.start);
     const { start, end } = figure ?? token;
-    const stems = figure ? [] : selectKeywords([token.word], languages);
-    const keywords = stems.map((stem) => ({ stem, ...slice(start, end) }));
-    const range = ranges.at(-1);
-    const startsClause =
+    let range = ranges.at(-1);
+    if (
       !range ||
-      CLAUSE_SEPARATOR.test(slice(range.end, start).text) ||
-      clauseStarts.has(token.start);
-    if (startsClause) {
-      ranges.push({ start, end, keywords });
-    } else {
-      range.end = end;
-      range.keywords.push(...keywords);
+      clauseStarts.has(token.start) ||
+      CLAUSE_SEPARATOR.test(sliceText(sentence, range.end, start))
+    ) {
+      range = { start, end, keywords: [] };
+      ranges.push(range);
     }
-  }
+    range.end = end;
+    const stem = stems[index];
+    if (stem && !figure) range.keywords.push({ stem, text: token.text, start, end });
+  });
   return ranges.map(({ start, end, keywords }, index) => ({
-    ...slice(start, end),
+    text: sliceText(sentence, start, end),
+    start,
+    end,
     keywords,
     // The month "May" is not a hedge.
     cues: findSpansIn(cues, start, end).filter(
       (cue) => cue.kind !== 'hedge' || !findSpanAt(figures, cue.start),
     ),
-    terminator: slice(end, ranges[index + 1]?.start ?? sentence.end).text,
+    terminator: sliceText(sentence, end, ranges[index + 1]?.start ?? sentence.end),
   }));
 }
 
@@ -90,12 +90,11 @@ const clausesByLine = new WeakMap<NoteLine, NoteClause[]>();
 
 /** Split on first use, because a memo draws on few of the lines. */
 export function getLineClauses(line: NoteLine, analysis: NotesAnalysis): NoteClause[] {
-  const clauses =
-    clausesByLine.get(line) ??
-    splitClauses(line, line.figures, analysis.languages, [analysis.language]).map((clause) => ({
-      ...clause,
-      figures: findSpansIn(line.figures, clause.start, clause.end),
-    }));
+  const cachedClauses = clausesByLine.get(line);
+  if (cachedClauses) return cachedClauses;
+  const clauses = splitClauses(line, line.figures, analysis.languages, [analysis.language]).map(
+    (clause) => ({ figures: findSpansIn(line.figures, clause.start, clause.end), ...clause }),
+  );
   clausesByLine.set(line, clauses);
   return clauses;
 }

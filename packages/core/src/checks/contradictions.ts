@@ -2,11 +2,11 @@ import type { Figure } from '../figures';
 import type { NoteLine, NotesAnalysis } from '../notes';
 import { groupBy } from '../notes/groupBy';
 import { MIN_STEM_LENGTH } from '../notes/keywords';
+import { memoizeByObject } from '../notes/memoize';
 import { isAmount } from '../notes/noteLine';
 import { countWords } from '../text';
 import { findCue, getLineClauses, getStems, getSubject, isDirectlyBefore } from './clauses';
 import { areComparable, getPeriodKeys, isAlternative, isCorrection } from './corrections';
-import { memoizeByAnalysis } from './memoize';
 import { getCoverage, getSimilarity } from './overlap';
 import { getLineOrigins, type FigureOrigin } from './readMemo';
 
@@ -19,7 +19,7 @@ function getStemKey(stem: string): string {
   return stem.slice(0, MIN_STEM_LENGTH);
 }
 
-const getCandidateLines = memoizeByAnalysis(({ lines }) =>
+const getCandidateLines = memoizeByObject(({ lines }: NotesAnalysis) =>
   groupBy(
     lines.filter(({ figures, importance }) => figures.length > 0 && importance >= MIN_IMPORTANCE),
     ({ keywords }) => new Set([...keywords].map(getStemKey)),

@@ -1,8 +1,8 @@
 import type { Figure } from '../figures';
 import type { NoteLine, NotesAnalysis } from '../notes';
+import { memoizeByObject } from '../notes/memoize';
 import { isAmount } from '../notes/noteLine';
 import { findCue, getLineClauses, getStems, getSubject, isDirectlyBefore } from './clauses';
-import { memoizeByAnalysis } from './memoize';
 import { getCoverage, getSimilarity } from './overlap';
 import { getLineOrigins, type FigureOrigin } from './readMemo';
 import { findLinesWithStem } from './sources';
@@ -144,7 +144,7 @@ function isCorrectedBy(
   return hasSameSubject(origin, other, analysis) || isAfterthought(origin, other);
 }
 
-const getCorrections = memoizeByAnalysis((analysis) =>
+const getCorrections = memoizeByObject((analysis: NotesAnalysis) =>
   analysis.lines
     .filter(({ figures, cues }) => figures.length > 0 && cues.has('correction'))
     .flatMap((line) => getLineOrigins(line, analysis))

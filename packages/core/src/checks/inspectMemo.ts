@@ -1,12 +1,14 @@
 import type { Figure } from '../figures';
 import { getSectionRoles, type SectionRole } from '../formats';
 import { analyzeNotes, findCues, type NoteLine, type NotesAnalysis } from '../notes';
+import { groupBy } from '../notes/groupBy';
 import { isAmount } from '../notes/noteLine';
+import { findSpanAt } from '../notes/spans';
 import type { CheckedMemo, TextLocation } from '../records';
 import { foldText } from '../text';
 import { isCorrected } from './corrections';
 import { getCoverage, MIN_RESTATED_COVERAGE } from './overlap';
-import { readMemo, statesFigureIn, type MemoSentence } from './readMemo';
+import { readMemo, type MemoSentence } from './readMemo';
 
 export interface LeftOutItem {
   line: NoteLine;
@@ -45,21 +47,31 @@ function suggestSection(line: NoteLine, kind: LeftOutItem['kind'], roles: Sectio
   return role ? roles.indexOf(role) : 0;
 }
 
+/** The sentences that state each figure of the notes. */
+function groupByStatedFigure(
+  sentences: readonly MemoSentence[],
+  { figureIndex }: NotesAnalysis,
+): Map<Figure, MemoSentence[]> {
+  return groupBy(sentences, ({ figures }) =>
+    figures
+      .flatMap(({ sources }) => sources)
+      .flatMap(({ start }) => findSpanAt(figureIndex.figures, start) ?? []),
+  );
+}
+
 /** Whether the memo omits an amount or date of `line` that the notes do not later correct. */
 function hasMissingFigure(
   line: NoteLine,
-  sentences: readonly MemoSentence[],
+  sentencesByFigure: ReadonlyMap<Figure, MemoSentence[]>,
   analysis: NotesAnalysis,
 ): boolean {
-  const isStated = (figure: Figure) =>
-    sentences.some(
-      (sentence) =>
-        statesFigureIn(sentence, figure) &&
-        (sentence.sources.includes(line) || getCoverage(sentence.stems, [...line.keywords]) > 0),
+  return line.figures.some((figure) => {
+    if (!isAmount(figure) && figure.kind !== 'date') return false;
+    const isStated = (sentencesByFigure.get(figure) ?? []).some(
+      ({ sources, stems }) => sources.includes(line) || getCoverage(stems, [...line.keywords]) > 0,
     );
-  return line.figures
-    .filter((figure) => isAmount(figure) || figure.kind === 'date')
-    .some((figure) => !isStated(figure) && !isCorrected(figure, line, analysis));
+    return !isStated && !isCorrected(figure, line, analysis);
+  });
 }
 
 function findLeftOut(
@@ -79,13 +91,14 @@ function findLeftOut(
         (isTranslation && sources.length === 0 && cues.has(kind)),
     );
 
+  const sentencesByFigure = groupByStatedFigure(sentences, analysis);
   const roles = getSectionRoles(memo.sections.map(({ heading }) => ({ text: heading })));
   const itemsByContent = new Map<string, LeftOutItem>();
   for (const line of analysis.lines) {
     if (line.importance < MIN_IMPORTANCE.figure) continue;
     const kind = getLineKind(line, analysis);
     const isLeftOut =
-      hasMissingFigure(line, sentences, analysis) ||
+      hasMissingFigure(line, sentencesByFigure, analysis) ||
       (kind !== 'figure' && line.importance >= MIN_IMPORTANCE[kind] && !isStated(line, kind));
     if (!isLeftOut) continue;
     const suggestedSectionIndex = suggestSection(line, kind, roles);

@@ -1,5 +1,6 @@
 import { findCues, getKeywords, type NotesAnalysis } from '../notes';
-import { buildWordSet, memoizeByLanguages, splitWords } from '../notes/words';
+import { memoizeByLanguages } from '../notes/memoize';
+import { buildWordSet, splitWords } from '../notes/words';
 import { LANGUAGES, type Flag } from '../records';
 import { foldText, type TextSpan } from '../text';
 import { createFlag, type Draft, type MemoSentence } from './readMemo';

@@ -1,10 +1,10 @@
 import { guardFigures, type Figure, type FigureResult } from '../figures';
 import { isUncoveredSection } from '../formats';
 import type { CueKind, NoteLine, NotesAnalysis } from '../notes';
+import { memoizeByObject } from '../notes/memoize';
 import type { CheckedMemo, Flag, Language, TextLocation } from '../records';
 import { splitSentences, type TextSpan } from '../text';
 import { getLineClauses, splitClauses, type Clause, type NoteClause } from './clauses';
-import { memoizeByAnalysis } from './memoize';
 import { getPassages } from './passages';
 import { traceSentence, type SentenceTrace } from './sources';
 
@@ -26,7 +26,7 @@ export interface FigureOrigin {
 type TracedSentence = Omit<MemoSentence, 'sectionIndex' | 'isAuthored'>;
 
 /** By passage text. Flagging, inspecting and editing a memo all read the same passages. */
-const getTracedPassages = memoizeByAnalysis(() => new Map<string, TracedSentence[]>());
+const getTracedPassages = memoizeByObject(() => new Map<string, TracedSentence[]>());
 
 /** Guards `text`, with the spelling in `lockedSpans` left as it is, and traces the result. */
 export function guardPassage(
@@ -56,9 +56,9 @@ export function readMemo(draft: Draft, analysis: NotesAnalysis): MemoSentence[] 
       tracedPassages.get(text) ??
       guardPassage(text, splitSentences(text), draft.language, analysis).sentences;
     return sentences.map((sentence) => ({
-      ...sentence,
       sectionIndex,
       isAuthored: draft.authoredSentences.includes(sentence.text),
+      ...sentence,
     }));
   });
 }

@@ -1,7 +1,6 @@
 import { findFigures } from '../figures';
 import type { CueLexicon } from '../languages/schema/cues';
 import { analyzeNotes, findCues, getKeywords, type NoteLine } from '../notes';
-
 import {
   CODE_FENCE,
   HEADING_MARK,
@@ -9,8 +8,9 @@ import {
   removeBullet,
   removeInlineMarkup,
 } from '../notes/markup';
+import { memoizeByLanguages } from '../notes/memoize';
 import { formatTableRow, parseTableRow } from '../notes/tables';
-import { endsWithLinkWord, memoizeByLanguages, splitWordList, splitWords } from '../notes/words';
+import { endsWithLinkWord, splitWordList, splitWords } from '../notes/words';
 import type { Language } from '../records';
 import { capitalizeSentence, LIST_MARKER } from './passages';
 import { hasAnyCue } from './readMemo';

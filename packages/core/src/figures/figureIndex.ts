@@ -51,15 +51,3 @@ export function buildFigureIndex(text: string, languages: readonly Language[]): 
     figuresByNoun: groupBy(figures, ({ noun }) => (noun ? [noun] : [])),
   };
 }
-
-/** Returns a getter that runs `build` once for each index, on first use. */
-export function memoizeByIndex<Value>(
-  build: (index: FigureIndex) => Value,
-): (index: FigureIndex) => Value {
-  const cache = new WeakMap<FigureIndex, Value>();
-  return (index) => {
-    const value = cache.get(index) ?? build(index);
-    cache.set(index, value);
-    return value;
-  };
-}

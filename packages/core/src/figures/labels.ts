@@ -1,6 +1,7 @@
 import { LANGUAGE_PACKS } from '../languages';
 import type { FigureLists } from '../languages/schema/figures';
 import { selectKeywords } from '../notes/keywords';
+import { memoizeByLanguages } from '../notes/memoize';
 import { findSpansIn } from '../notes/spans';
 import { splitWords } from '../notes/words';
 import type { Language } from '../records';
@@ -34,7 +35,7 @@ export function getDimension({ kind, text, unit = '' }: ParsedFigure): string {
   return kind === 'period' ? kind : `${kind} ${unit}`;
 }
 
-function buildLabelRules(languages: readonly Language[]) {
+const getLabelRules = memoizeByLanguages((_, languages) => {
   const listWords = (name: keyof FigureLists) =>
     languages.flatMap((language) => parseWordList(LANGUAGE_PACKS[language].figures.lists[name]));
   const units = languages
@@ -52,13 +53,7 @@ function buildLabelRules(languages: readonly Language[]) {
     // Whole words, because "receives" is neutral and "receivables" has the same stem.
     neutralWords: new Set([...listWords('reportingWord'), ...units].map(foldText)),
   };
-}
-
-const rulesByLanguages: Record<string, ReturnType<typeof buildLabelRules>> = {};
-
-function getLabelRules(languages: readonly Language[]) {
-  return (rulesByLanguages[languages.join()] ??= buildLabelRules(languages));
-}
+});
 
 function listKeywords(text: string, languages: readonly Language[]): string[] {
   const { neutralWords, benchmarks } = getLabelRules(languages);
@@ -101,14 +96,18 @@ export function labelFigure(
     : listKeywords(clausesAfter[0] ?? '', languages).slice(0, MAX_SUBJECT_LENGTH);
 
   const ownClause = clausesBefore.at(-1) ?? '';
-  const shared = { context: [...before, ...after], isChange: changeLeader.test(ownClause) };
-  if (!LETTER.test(ownClause)) return { ...shared, subject: after, nearest: after.slice(0, 1) };
+  const context = [...before, ...after];
+  const isChange = changeLeader.test(ownClause);
+  if (!LETTER.test(ownClause)) {
+    return { subject: after, nearest: after.slice(0, 1), context, isChange };
+  }
   const isCount = figure.kind === 'quantity' && figure.numeral?.text === figure.text;
   const countedNoun = isCount ? after.slice(0, 1) : [];
   const nearestBefore = before.slice(measureWords.has(before.at(-1) ?? '') ? -2 : -1);
   return {
-    ...shared,
     subject: [...before, ...countedNoun],
     nearest: [...nearestBefore, ...countedNoun],
+    context,
+    isChange,
   };
 }

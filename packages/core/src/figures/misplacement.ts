@@ -1,8 +1,9 @@
 import { groupBy } from '../notes/groupBy';
+import { memoizeByObject } from '../notes/memoize';
 import { findSpanAt } from '../notes/spans';
 import { foldText, splitSentences, type TextSpan } from '../text';
 import type { ParsedFigure } from './figure';
-import { memoizeByIndex, type FigureIndex } from './figureIndex';
+import type { FigureIndex } from './figureIndex';
 import { getDimension, labelFigure, type Label } from './labels';
 import type { FigureMatch } from './matchFigure';
 
@@ -50,21 +51,24 @@ function listPrefixes(words: string[]): Set<string> {
   return new Set(words.map((word) => word.slice(0, MIN_PREFIX_LENGTH)));
 }
 
-const getNotesSentences = memoizeByIndex(({ text }) => splitSentences(text));
-const getFoldedNotes = memoizeByIndex(({ text }) => foldText(text));
-const getRivalCache = memoizeByIndex((): Record<string, Map<string, Rival[]>> => ({}));
+const getFoldedNotes = memoizeByObject(({ text }: FigureIndex) => foldText(text));
+const getRivalCache = memoizeByObject((): Record<string, Map<string, Rival[]>> => ({}));
 
-function labelSource(figure: ParsedFigure, index: FigureIndex): Label {
-  const sentence = findSpanAt(getNotesSentences(index), figure.start) ?? figure;
-  return labelFigure(figure, index.figures, sentence, index.languages);
-}
+/** Returns a function that labels a figure of the notes. */
+const getSourceLabeler = memoizeByObject(({ text, figures, languages }: FigureIndex) => {
+  const sentences = splitSentences(text);
+  return memoizeByObject((figure: ParsedFigure) =>
+    labelFigure(figure, figures, findSpanAt(sentences, figure.start) ?? figure, languages),
+  );
+});
 
 /** Lists the notes' figures of `dimension` whose subject shares a prefix with `words`. */
 function listRivals(dimension: string, words: string[], index: FigureIndex): Rival[] {
+  const labelSource = getSourceLabeler(index);
   const rivalsByPrefix = (getRivalCache(index)[dimension] ??= groupBy(
     index.figures
       .filter((figure) => getDimension(figure) === dimension)
-      .map((figure) => ({ noun: figure.noun, label: labelSource(figure, index) })),
+      .map((figure) => ({ noun: figure.noun, label: labelSource(figure) })),
     ({ label }) => listPrefixes(label.subject),
   ));
   return [...listPrefixes(words)]
@@ -81,12 +85,14 @@ export function isMisplaced(
   index: FigureIndex,
 ): boolean {
   const memoLabel = labelFigure(figure, memoFigures, sentence, index.languages);
+  if (memoLabel.subject.length === 0) return false;
   // A limit or a change shares its subject with the level, as in "leverage must stay below 3.5x".
   if (memoLabel.isChange || (figure.bound && figure.bound.direction !== 'about')) return false;
 
+  const labelSource = getSourceLabeler(index);
   const ownLabels: Label[] = [];
   for (const source of sources) {
-    const label = labelSource(source.figure, index);
+    const label = labelSource(source.figure);
     if (subtractWords(label.subject, memoLabel.context).length === 0) return false;
     ownLabels.push(label);
   }

@@ -1,15 +1,16 @@
+import { memoizeByObject } from '../notes/memoize';
 import { findSpanAt, findSpansIn } from '../notes/spans';
 import { splitWords } from '../notes/words';
 import type { Language } from '../records';
 import type { TextSpan } from '../text';
 import type { ParsedFigure } from './figure';
-import { memoizeByIndex, type FigureIndex } from './figureIndex';
+import type { FigureIndex } from './figureIndex';
 import { scanFigures } from './grammar/scanFigures';
 import { isSameSpelling } from './restoreSpelling';
 
 const MIN_UNTRANSLATED_WORD_SHARE = 0.7;
 
-const getNotesWords = memoizeByIndex(({ text }) => new Set(splitWords(text)));
+const getNotesWords = memoizeByObject(({ text }: FigureIndex) => new Set(splitWords(text)));
 
 function isUntranslated(sentence: TextSpan, index: FigureIndex): boolean {
   const notesWords = getNotesWords(index);

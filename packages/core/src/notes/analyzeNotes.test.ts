@@ -144,6 +144,42 @@ describe('the way that notes were saved', () => {
   });
 });
 
+describe.each([
+  ['decomposed accents', (notes) => notes.normalize('NFD')],
+  ['non-breaking spaces', (notes) => notes.replaceAll(' ', '\u00a0')],
+  ['narrow non-breaking spaces', (notes) => notes.replaceAll(' ', '\u202f')],
+  ['a byte order mark', (notes) => `\ufeff${notes}`],
+])('notes saved with %s', (_, transform) => {
+  const getComparableLines = (notes, language) =>
+    getLines(notes, language).map((line) => ({
+      ...line,
+      figures: line.figures.map(({ key, start, end }) => ({ key, start, end })),
+    }));
+
+  it.each([
+    ['a sentence near the length limit', 'fr', `${'la société a été créée, '.repeat(12)}voilà.`],
+    ['a full stop after an accented word', 'sv', 'Ett nytt tak behövs. Vi har fått ett pris.'],
+    ['an ordinal after an article', 'de', 'Wir planen die 3. Filiale für 4,2 Mio. Euro.'],
+    ['a label on the first row', 'en', '- Risks\n - the supplier is late'],
+    [
+      'a speaker after an unfinished row',
+      'en',
+      'Noor Amin: I think that we can ship the new parts,\nFelix Berg: okay',
+    ],
+  ])('give the same lines for %s', (_, language, notes) => {
+    const expected = getComparableLines(notes, language);
+    expect(getComparableLines(transform(notes), language)).toEqual(expected);
+  });
+});
+
+describe('a figure with a non-breaking space', () => {
+  it("keeps the author's spelling", () => {
+    expect(getLines('budget 18\u00a0000 €', 'fr')).toMatchObject([
+      { figures: [{ text: '18\u00a0000 €' }] },
+    ]);
+  });
+});
+
 describe('any notes', () => {
   const words = ['cash', 'and', 'but', 'unaudited', '4.2M', 'supplier', 'the'];
   const marks = [

@@ -2,7 +2,8 @@ import type { CuePhrases } from '../languages/schema/cues';
 import type { Language } from '../records';
 import { foldText } from '../text';
 import { groupBy } from './groupBy';
-import { memoizeByLanguages, splitWordList, splitWords } from './words';
+import { memoizeByLanguages, memoizeByWord } from './memoize';
+import { splitWordList, splitWords } from './words';
 
 export type CueKind = keyof CuePhrases;
 
@@ -34,37 +35,40 @@ function matchesWord({ letters, match }: WordPattern, word: string | undefined):
   return match === 'prefix' ? word.startsWith(letters) : word.endsWith(letters);
 }
 
-const getPhraseIndex = memoizeByLanguages((lexicons) => {
+/** Returns a function from a word to the phrases that begin with it. */
+const getPhraseFinder = memoizeByLanguages((lexicons) => {
   const phrases = lexicons
     .flatMap((lexicon) => Object.entries(lexicon.phrases) as [CueKind, string][])
     .flatMap(([kind, wordList]) =>
-      splitWordList(foldText(wordList)).map((entry) => ({
-        kind,
-        patterns: entry.split('_').map(parseWordPattern),
-      })),
+      splitWordList(foldText(wordList)).flatMap((entry) => {
+        const [first, ...rest] = entry.split('_').map(parseWordPattern);
+        return first ? { kind, first, rest } : [];
+      }),
     );
-  return {
-    byPrefix: groupBy(phrases, ({ patterns: [first] }) =>
-      first && first.match !== 'suffix' ? [first.letters.slice(0, KEY_LENGTH)] : [],
-    ),
-    bySuffix: groupBy(phrases, ({ patterns: [first] }) =>
-      first?.match === 'suffix' ? [first.letters.slice(-KEY_LENGTH)] : [],
-    ),
-  };
+  const phrasesByKey = groupBy(phrases, ({ first: { letters, match } }) => [
+    match === 'suffix' ? `*${letters.slice(-KEY_LENGTH)}` : letters.slice(0, KEY_LENGTH),
+  ]);
+  return memoizeByWord((word) => {
+    const suffixPhrases = phrasesByKey.get(`*${word.slice(-KEY_LENGTH)}`) ?? [];
+    const prefixPhrases = phrasesByKey.get(word.slice(0, KEY_LENGTH)) ?? [];
+    return suffixPhrases.concat(prefixPhrases).filter(({ first }) => matchesWord(first, word));
+  });
 });
+
+function matchesWords(patterns: WordPattern[], words: readonly string[], start: number): boolean {
+  return patterns.every((pattern, offset) => matchesWord(pattern, words[start + offset]));
+}
 
 /** Every cue in the output of `splitWords`, in word order. */
 export function matchCues(words: readonly string[], languages: readonly Language[]): CueMatch[] {
-  const { byPrefix, bySuffix } = getPhraseIndex(languages);
+  const findPhrases = getPhraseFinder(languages);
   const matches: CueMatch[] = [];
   words.forEach((word, start) => {
-    const prefixPhrases = byPrefix.get(word.slice(0, KEY_LENGTH));
-    const suffixPhrases = bySuffix.get(word.slice(-KEY_LENGTH));
-    const phrases = suffixPhrases?.concat(prefixPhrases ?? []) ?? prefixPhrases;
-    if (!phrases) return;
-    for (const { kind, patterns } of phrases) {
-      if (patterns.every((pattern, offset) => matchesWord(pattern, words[start + offset]))) {
-        matches.push({ kind, start, end: start + patterns.length });
+    const phrases = findPhrases(word);
+    if (phrases.length === 0) return;
+    for (const { kind, rest } of phrases) {
+      if (matchesWords(rest, words, start + 1)) {
+        matches.push({ kind, start, end: start + 1 + rest.length });
       }
     }
   });

@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '../records';
-import { memoizeByLanguages, splitWordList } from './words';
+import { memoizeByLanguages } from './memoize';
+import { splitWordList } from './words';
 
 const WINDOW_COUNT = 4;
 const WINDOW_LENGTH = 800;
@@ -36,14 +37,17 @@ function countWordOccurrences(text: string): Map<string, number> {
 /** The weight of each function word and spelling that speaks for a language. */
 type Evidence = ReadonlyMap<string, number>;
 
-function collectEvidence(wordCounts: ReadonlyMap<string, number>, language: Language): Evidence {
+function collectEvidence(
+  wordCounts: ReadonlyMap<string, number>,
+  vocabulary: string,
+  language: Language,
+): Evidence {
   const { words, spellings } = getProfile([language]);
   const evidence = new Map<string, number>();
   for (const word of words) {
     const count = wordCounts.get(word);
     if (count) evidence.set(word, word.length === 1 ? 1 : Math.min(count, MAX_WORD_WEIGHT));
   }
-  const vocabulary = `_${[...wordCounts.keys()].join('_')}_`;
   for (const spelling of spellings) {
     const count = vocabulary.split(spelling, MAX_WORD_WEIGHT + 1).length - 1;
     if (count) evidence.set(`*${spelling}`, count * SPELLING_WEIGHT);
@@ -52,7 +56,11 @@ function collectEvidence(wordCounts: ReadonlyMap<string, number>, language: Lang
 }
 
 function sumEvidence(evidence: Evidence, excluded?: Evidence): number {
-  return [...evidence].reduce((sum, [key, weight]) => (excluded?.has(key) ? sum : sum + weight), 0);
+  let sum = 0;
+  evidence.forEach((weight, key) => {
+    if (!excluded?.has(key)) sum += weight;
+  });
+  return sum;
 }
 
 /**
@@ -64,9 +72,10 @@ export function guessLanguage(
   preferredLanguage: Language = 'en',
 ): { language: Language; isCertain: boolean } {
   const wordCounts = countWordOccurrences(text);
+  const vocabulary = `_${[...wordCounts.keys()].join('_')}_`;
   const candidates = LANGUAGES.map((language) => ({
     language,
-    evidence: collectEvidence(wordCounts, language),
+    evidence: collectEvidence(wordCounts, vocabulary, language),
   }));
   const best = candidates.reduce((left, right) =>
     sumEvidence(right.evidence) > sumEvidence(left.evidence) ? right : left,

@@ -1,4 +1,5 @@
 import { countWords } from '../text';
+import { collapseSpaces } from '../text/foldText';
 import { removeInlineMarkup } from './markup';
 import type { Row } from './rows';
 
@@ -31,6 +32,10 @@ function isUnderLabel(row: Row, label: Row, previous: Row | undefined): boolean 
   return isNested(row, label) || (label.kind === 'text' && continuesParagraph);
 }
 
+function formatHeading(content: string): string {
+  return collapseSpaces(content).replace(/ ?:$/, '');
+}
+
 /** The nearest heading or label above each row, parallel to `rows`. */
 export function findRowContexts(
   notes: string,
@@ -41,9 +46,8 @@ export function findRowContexts(
   let labels: { row: Row; name: string }[] = [];
   return rows.map((row, index) => {
     const content = removeInlineMarkup(notes.slice(row.contentStart, row.end));
-    const getName = () => content.replace(/\s+/g, ' ').replace(/ ?:$/, '').normalize('NFC');
     if (row.kind === 'heading') {
-      sectionHeading = getName();
+      sectionHeading = formatHeading(content);
       labels = [];
       return { heading: null, isHeading: true };
     }
@@ -51,10 +55,10 @@ export function findRowContexts(
     const heading = labels.at(-1)?.name ?? sectionHeading;
     const isHeading = !turnRows.has(row) && isLabel(row, content, rows[index + 1]);
     if (isHeading && row.kind === 'text' && row.indent === 0) {
-      labels = [{ row, name: getName() }];
+      labels = [{ row, name: formatHeading(content) }];
       return { heading: sectionHeading, isHeading };
     }
-    if (isHeading) labels.push({ row, name: getName() });
+    if (isHeading) labels.push({ row, name: formatHeading(content) });
     return { heading, isHeading };
   });
 }

@@ -1,4 +1,5 @@
 import type { Language } from '../records';
+import { collapseSpaces } from '../text/foldText';
 import { isFullStop } from '../text/splitSentences';
 import type { Row } from './rows';
 import { isInsideSpan, type Range } from './spans';
@@ -13,9 +14,10 @@ const MIN_UNFINISHED_RATIO = 0.2;
 /** A comma, or an unclosed Markdown link. */
 const OPEN_END = /(?:,|\[[^\]]*)$/;
 const SENTENCE_END = /[.!?:;>]["'”»)*]*$/;
+const LEADING_LABEL = /^[\p{L}\p{M} ]{1,25}:\s/u;
 
 function measureWidth(text: string): number {
-  return text.normalize('NFC').replace(/\s{2,}/g, ' ').length;
+  return collapseSpaces(text).length;
 }
 
 /** The dot of "kr." before an amount on the next row is not a full stop. */
@@ -27,8 +29,13 @@ function endsSentence(row: Row, next: Row): boolean {
 
 function canContinue(row: Row, next: Row): boolean {
   const isProse = row.kind === 'text' || row.kind === 'item';
-  const startsWithLabel = /^[\p{L}\p{M} ]{1,25}:\s/u.test(next.text);
-  return isProse && next.kind === 'text' && next.followsDirectly && !startsWithLabel;
+  return (
+    isProse &&
+    next.kind === 'text' &&
+    next.followsDirectly &&
+    !endsSentence(row, next) &&
+    !LEADING_LABEL.test(next.text)
+  );
 }
 
 /**
@@ -38,7 +45,7 @@ function canContinue(row: Row, next: Row): boolean {
 function findContinuations(rows: readonly Row[], languages: readonly Language[]): Set<Row> {
   const breaks = rows.flatMap((row, index) => {
     const next = rows[index + 1];
-    if (!next || !canContinue(row, next) || endsSentence(row, next)) return [];
+    if (!next || !canContinue(row, next)) return [];
     const width = measureWidth(row.text);
     if (width < MIN_WRAP_WIDTH || width > MAX_WRAP_WIDTH) return [];
     const isUnfinished = OPEN_END.test(row.text) || endsWithLinkWord(row.text, languages);

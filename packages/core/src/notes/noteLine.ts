@@ -2,7 +2,10 @@ import type { Figure } from '../figures';
 import type { TextSpan } from '../text';
 import type { CueKind } from './cues';
 
-/** About one sentence of the notes. `text` is the verbatim slice. */
+/**
+ * About one sentence of the notes. `text` and all offsets refer to the normalised notes: in NFC,
+ * with plain spaces and no byte order mark.
+ */
 export interface NoteLine extends TextSpan {
   index: number;
   /** `text` on one line, without bullet, speaker label or markup. */

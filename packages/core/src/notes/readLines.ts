@@ -1,5 +1,6 @@
 import type { Figure } from '../figures';
 import type { Language } from '../records';
+import { collapseSpaces } from '../text/foldText';
 import { collectCueKinds, matchCues } from './cues';
 import { findRowContexts } from './headings';
 import { joinWrappedRows } from './joinWrappedRows';
@@ -20,12 +21,10 @@ const MAX_PREPOSITION_LENGTH = 16;
 const UNPAIRED_EMPHASIS = /^\*|\*$/g;
 
 function cleanContent(text: string): string {
-  return removeInlineMarkup(text)
-    .replace(UNPAIRED_EMPHASIS, '')
-    .replace(LONG_URL, '$1')
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .trim()
-    .normalize('NFC');
+  let content = removeInlineMarkup(text);
+  if (content.includes('*')) content = content.replace(UNPAIRED_EMPHASIS, '');
+  if (content.includes('://')) content = content.replace(LONG_URL, '$1');
+  return collapseSpaces(content).trim();
 }
 
 /** Whether `figure` is a date or time directly after "by" or a like preposition. */
@@ -38,7 +37,10 @@ function isDeadline(figure: Figure, notes: string, languages: readonly Language[
   );
 }
 
-/** Reads `notes` into lines whose `importance` is not yet set. `languages[0]` is the notes' own. */
+/**
+ * Reads the normalised `notes` into lines whose `importance` is not yet set. `languages[0]` is the
+ * notes' own.
+ */
 export function readLines(
   notes: string,
   figures: readonly Figure[],
@@ -72,7 +74,9 @@ export function readLines(
       if (!LETTER_OR_DIGIT.test(content)) continue;
       const start = contentStart + span.start;
       const end = contentStart + span.end;
-      const words = splitWords(content.replace(WEB_ADDRESS, ''));
+      const words = splitWords(
+        content.includes('://') ? content.replace(WEB_ADDRESS, '') : content,
+      );
       const lineFigures = findSpansIn(figures, start, end);
       const cues = collectCueKinds(matchCues(words, cueLanguages));
       if (lineFigures.some((figure) => isDeadline(figure, notes, cueLanguages)))
@@ -84,7 +88,7 @@ export function readLines(
         end,
         content,
         heading: row.kind === 'answer' ? null : (contexts[rowIndex]?.heading ?? null),
-        speaker: turn?.speaker.normalize('NFC') ?? null,
+        speaker: turn?.speaker ?? null,
         isCoachQuestion: row.kind === 'question',
         isCoachAnswer: row.kind === 'answer',
         isHeading: tableRow?.isHeader ?? contexts[rowIndex]?.isHeading ?? false,

@@ -8,7 +8,7 @@ function findFirstIndexFrom(spans: readonly Range[], offset: number): number {
   let low = 0;
   let high = spans.length;
   while (low < high) {
-    const middle = Math.floor((low + high) / 2);
+    const middle = (low + high) >>> 1;
     if ((spans[middle]?.start ?? Infinity) < offset) low = middle + 1;
     else high = middle;
   }

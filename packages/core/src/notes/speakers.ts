@@ -24,7 +24,8 @@ const MIN_SPEECH_RATIO = 0.4;
  */
 export function findTurns(rows: readonly Row[], languages: readonly Language[]): Map<Row, Turn> {
   const labelledRows = rows.flatMap((row) => {
-    const [prefix, label] = (row.kind === 'text' && LABEL.exec(row.text)) || [];
+    if (row.kind !== 'text' || !row.text.includes(':')) return [];
+    const [prefix, label] = LABEL.exec(row.text) ?? [];
     if (!prefix || !label) return [];
     return { row, speaker: label.replace(/\s+/g, ' '), contentStart: row.start + prefix.length };
   });

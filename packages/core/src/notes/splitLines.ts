@@ -1,10 +1,10 @@
 import type { Language } from '../records';
 import { foldText, splitSentences, type TextSpan } from '../text';
-import { sliceSpan } from '../text/textSpan';
+import { matchSpans, sliceSpan } from '../text/textSpan';
 import { matchCues, type CueKind } from './cues';
 import { LETTER_OR_DIGIT } from './markup';
 import { isInsideSpan, type Range } from './spans';
-import { endsWithLinkWord, splitWords } from './words';
+import { getLinkWords, splitWords } from './words';
 
 const MAX_LINE_LENGTH = 300;
 const TOKEN = new RegExp(String.raw`\(?https?://\S+|\S{1,${MAX_LINE_LENGTH}}`, 'gi');
@@ -38,7 +38,7 @@ const BREAK_SCORES = { forbidden: 0, afterLinkWord: 1, word: 2, punctuation: 3, 
 /** Scores a line break before each token. */
 function scoreBreaks(tokens: readonly TextSpan[], options: SplitOptions): number[] {
   const words = foldText(tokens.map(({ text }) => text).join(' ')).split(' ');
-
+  const linkWords = getLinkWords(options.languages);
   const clauseStarts = new Set(
     matchCues(words, options.languages)
       .filter(({ kind }) => kind === 'clauseStart')
@@ -48,7 +48,7 @@ function scoreBreaks(tokens: readonly TextSpan[], options: SplitOptions): number
     if (isInsideSpan(options.figures, options.paragraphStart + token.start))
       return BREAK_SCORES.forbidden;
     const previousText = tokens[index - 1]?.text ?? '';
-    if (endsWithLinkWord(previousText, options.languages)) return BREAK_SCORES.afterLinkWord;
+    if (linkWords.has(previousText.toLowerCase())) return BREAK_SCORES.afterLinkWord;
     if (clauseStarts.has(index)) return BREAK_SCORES.clause;
     return /[,;:]$/.test(previousText) ? BREAK_SCORES.punctuation : BREAK_SCORES.word;
   });
@@ -59,9 +59,7 @@ function splitLongSentence(text: string, sentence: TextSpan, options: SplitOptio
     sentence.text.length > MIN_DICTATION_LENGTH && !/[,;:]\s|\.$/.test(sentence.text);
   if (sentence.text.length <= MAX_LINE_LENGTH && !isDictation) return [sentence];
 
-  const tokens = [...sentence.text.matchAll(TOKEN)].map(({ 0: token, index }) =>
-    sliceSpan(text, sentence.start + index, sentence.start + index + token.length),
-  );
+  const tokens = matchSpans(sentence, TOKEN);
   const scores = scoreBreaks(tokens, options);
   const lines: TextSpan[] = [];
   let lineStart = sentence.start;

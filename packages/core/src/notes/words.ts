@@ -1,7 +1,7 @@
-import { LANGUAGE_PACKS } from '../languages';
 import type { CueLexicon } from '../languages/schema/cues';
 import type { Language } from '../records';
 import { foldText } from '../text';
+import { memoizeByLanguages } from './memoize';
 
 /** Explicit ranges of folded letters, which match faster than `\p{L}`. */
 const WORD = /[\da-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7ff]+/g;
@@ -25,20 +25,8 @@ export function buildWordSet(
   return new Set(lexicons.flatMap((lexicon) => splitWords(getWordList(lexicon))));
 }
 
-/** Returns a getter that runs `build` once for each list of languages, on first use. */
-export function memoizeByLanguages<Value>(
-  build: (lexicons: CueLexicon[]) => Value,
-): (languages: readonly Language[]) => Value {
-  const cache = new Map<string, Value>();
-  return (languages) => {
-    const key = languages.join();
-    const value = cache.get(key) ?? build(languages.map((code) => LANGUAGE_PACKS[code].cues));
-    cache.set(key, value);
-    return value;
-  };
-}
-
-const getLinkWords = memoizeByLanguages(
+/** In lower case and NFC. */
+export const getLinkWords = memoizeByLanguages(
   (lexicons) => new Set(lexicons.flatMap(({ linkWords }) => splitWordList(linkWords))),
 );
 

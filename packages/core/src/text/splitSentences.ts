@@ -1,9 +1,10 @@
 import { getSentenceWords } from './sentenceWords';
 import { sliceSpan, type TextSpan } from './textSpan';
 
-const BOUNDARY = /[\n\r\u2028\u2029]|[.!?…]["'”’»)\]*_]{0,4}(?=\s)/g;
+const BOUNDARY = /[\n\r\u2028\u2029]|[.!?…]["'”’»)\]*_]{0,4}(?=[^\S\n\r])/g;
 const CONTEXT_LENGTH = 24;
-const LAST_TWO_WORDS = /(?:^|[^\p{L}\d.])(?:([\p{L}\d.]+) )?([\p{L}\d.]*)$/u;
+/** A sticky lookbehind reads backwards from `lastIndex` once, and not forwards from every offset. */
+const LAST_TWO_WORDS = /(?<=(?:([\p{L}\d.]+)\p{Zs})?([\p{L}\d.]*))/uy;
 const NEXT_WORD = /^[^\S\n\r]*([\p{L}\d]+|\S?)/u;
 const LIST_NUMBER = /(?:^|[\n\r])[\s#*>•-]*(?:\d{1,2}(?:\.\d{1,2})*|[a-z]|[ivx]{2,4})$/i;
 const ORDINAL_OR_SHORT_DATE = /^\d{1,2}(?:\.\d{1,2})?$/;
@@ -14,13 +15,14 @@ const LOWER_CASE_START = /^\p{Ll}/u;
 
 /** Returns false when the dot at `dotIndex` belongs to an abbreviation, ordinal or list number. */
 export function isFullStop(text: string, dotIndex: number): boolean {
-  const words = getSentenceWords();
-  const before = text.slice(Math.max(0, dotIndex - CONTEXT_LENGTH), dotIndex);
-  const [, leader = '', word = ''] = LAST_TWO_WORDS.exec(before) ?? [];
   const nextWord = NEXT_WORD.exec(text.slice(dotIndex + 1, dotIndex + CONTEXT_LENGTH))?.[1];
   if (!nextWord) return true;
+  const before = text.slice(Math.max(0, dotIndex - CONTEXT_LENGTH), dotIndex);
   if (LIST_NUMBER.test(before)) return false;
 
+  const words = getSentenceWords();
+  LAST_TWO_WORDS.lastIndex = before.length;
+  const [, leader = '', word = ''] = LAST_TWO_WORDS.exec(before) ?? [];
   if (ORDINAL_OR_SHORT_DATE.test(word)) {
     return !(
       LOWER_CASE_START.test(nextWord) ||
@@ -43,22 +45,21 @@ export function isFullStop(text: string, dotIndex: number): boolean {
   return UPPER_CASE_START.test(nextWord) && !words.currencies.has(nextWord.toLowerCase());
 }
 
+function sliceTrimmedSpan(text: string, start: number, end: number): TextSpan {
+  const rest = text.slice(start, end).trimStart();
+  const trimmed = rest.trimEnd();
+  return { text: trimmed, start: end - rest.length, end: end - rest.length + trimmed.length };
+}
+
 /** Splits `text` into trimmed, non-empty sentences. A line break always ends a sentence. */
 export function splitSentences(text: string): TextSpan[] {
   const sentences: TextSpan[] = [];
   let start = 0;
-  const endSentence = (end: number) => {
-    const untrimmed = text.slice(start, end);
-    const trimmedStart = end - untrimmed.trimStart().length;
-    if (trimmedStart < end) {
-      sentences.push(sliceSpan(text, trimmedStart, start + untrimmed.trimEnd().length));
-    }
-    start = end;
-  };
-
-  for (const { 0: boundary, index } of text.matchAll(BOUNDARY)) {
-    if (boundary !== '.' || isFullStop(text, index)) endSentence(index + boundary.length);
+  for (let boundary = BOUNDARY.exec(text); boundary; boundary = BOUNDARY.exec(text)) {
+    if (boundary[0] === '.' && !isFullStop(text, boundary.index)) continue;
+    sentences.push(sliceTrimmedSpan(text, start, BOUNDARY.lastIndex));
+    start = BOUNDARY.lastIndex;
   }
-  endSentence(text.length);
-  return sentences;
+  sentences.push(sliceTrimmedSpan(text, start, text.length));
+  return sentences.filter((sentence) => sentence.text !== '');
 }

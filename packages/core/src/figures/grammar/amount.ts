@@ -117,11 +117,18 @@ export function readAmount(stream: TokenStream, first: number): Amount | null {
   const isNegative = afterSign > first || hasInnerSign;
   const quantity = { isNegative, decimal: number.value, exponent, unit };
   const suffix = next > number.next ? stream.getSpan(number.next, next).text : '';
-  return Object.assign(stream.createFigure(kind, formatQuantity(quantity), first, next), {
+  const { text, start, end } = stream.getSpan(first, next);
+  return {
+    text,
+    start,
+    end,
+    kind,
+    key: formatQuantity(quantity),
+    next,
     quantity,
     unit,
     numeral: stream.getSpan(numberIndex, number.next),
     doubt: getDoubt(stream, number, measure),
     otherKeys: listOtherKeys(stream, quantity, suffix),
-  });
+  };
 }

@@ -35,13 +35,9 @@ export function readSmallInteger(
   max: number,
 ): Match | null {
   const { type, text } = stream.getToken(index);
+  if (type !== 'number' || text.length > 2) return null;
   const value = Number(text);
-  const isValid =
-    type === 'number' &&
-    text.length <= 2 &&
-    Number.isInteger(value) &&
-    value >= min &&
-    value <= max;
+  const isValid = Number.isInteger(value) && value >= min && value <= max;
   return isValid ? { value: String(value), next: index + 1 } : null;
 }
 
@@ -73,5 +69,5 @@ export function readOrdinal(stream: TokenStream, first: number): Match | null {
 
 /** Round values such as 2000 are amounts far more often than years. */
 export function isYear(digits: string): boolean {
-  return /^(?:19|20)\d\d$/.test(digits) && Number(digits) % 50 !== 0;
+  return digits.length === 4 && /^(?:19|20)\d\d$/.test(digits) && Number(digits) % 50 !== 0;
 }

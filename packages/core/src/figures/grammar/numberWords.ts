@@ -20,14 +20,16 @@ interface NumberWord extends Omit<Match, 'value'> {
 /** The conjunction before a value: a word in "treinta y dos", an infix in "vierundzwanzig". */
 type Joint = 'none' | 'word' | 'infix';
 
-function splitCompound(stream: TokenStream, word: string): number[] | null {
+/** The values in a compound number word such as "vierundzwanzig", or null for any other word. */
+export function splitCompound(stream: TokenStream, word: string): number[] | null {
   if (word.length < MIN_COMPOUND_LENGTH || word.length > MAX_COMPOUND_LENGTH) return null;
   const { compoundPatterns, terms } = stream.vocabulary;
   for (const pattern of compoundPatterns) {
     const values = word.match(pattern)?.map((morpheme) => {
       const cardinal = terms
         .get(morpheme)
-        ?.find(({ role, tokens }) => role === 'cardinal' && tokens.length === 1);
+        ?.get('cardinal')
+        ?.find(({ tokens }) => tokens.length === 1);
       return cardinal ? Number(cardinal.value) : AND;
     });
     if (values) return values;

@@ -47,6 +47,7 @@ export function readNumericDate(stream: TokenStream, first: number): CalendarDat
   const next = text.includes('.')
     ? first + 1
     : skipDigitChain(stream, first, chainSeparator, MAX_CHAIN_LENGTH);
+  if (next === first + 1 && !text.includes('.')) return null;
   const digits = stream.getSpan(first, next).text.replace(/[‐‑]/g, '-');
 
   const [, isoYear, , isoMonth, isoDay] = YEAR_FIRST.exec(digits) ?? [];

@@ -22,9 +22,9 @@ function beginsLine(stream: TokenStream, index: number): boolean {
 
 function readListNumber(stream: TokenStream, first: number): ParsedFigure | null {
   const hasMark = stream.isAttached(first + 1, '.') || stream.isAttached(first + 1, ')');
+  if (!hasMark) return null;
   const hasItem = ['space', 'wideSpace'].includes(stream.getToken(first + 2).gap);
-  const number =
-    hasMark && hasItem && beginsLine(stream, first) && readSmallInteger(stream, first, 0, 99);
+  const number = hasItem && beginsLine(stream, first) && readSmallInteger(stream, first, 0, 99);
   if (!number) return null;
   return {
     ...stream.createFigure('quantity', number.value, first, number.next),

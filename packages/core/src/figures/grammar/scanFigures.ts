@@ -2,27 +2,14 @@ import type { Language } from '../../records';
 import type { Bound, ParsedFigure } from '../figure';
 import { readRate } from './amountSuffix';
 import { readOrdinal } from './number';
-import { readNumberWords } from './numberWords';
+import { readNumberWords, splitCompound } from './numberWords';
 import { readFigure } from './readFigure';
+import type { Token } from './tokenize';
 import { TokenStream } from './tokenStream';
-import { getVocabulary, type Role } from './vocabulary';
+import { getVocabulary } from './vocabulary';
 
 const NOUN_STEM_LENGTH = 5;
 const NEGATION_DISTANCES = [1, 2, 3];
-const OPENING_ROLES = new Set<Role>([
-  'cardinal',
-  'ordinal',
-  'fraction',
-  'magnitude',
-  'currency',
-  'month',
-  'weekday',
-  'period',
-  'bound',
-  'minus',
-  'rangeBetween',
-  'clockPrefix',
-]);
 
 interface ScanResult {
   /** In text order, without overlaps. None crosses a line break. */
@@ -36,16 +23,15 @@ function canBeginFigure(stream: TokenStream, index: number): boolean {
   const { type, text } = stream.getToken(index);
   if (type === 'number' || type === 'url' || text === '(') return true;
   // "A week" and "a dozen" are figures, and "a plan" is not.
-  const precedesUnknownWord =
-    stream.getToken(index + 1).type === 'word' && !stream.termsByToken[index + 1];
-  if (text.length === 1 && precedesUnknownWord) {
+  const next = stream.getToken(index + 1);
+  if (text.length === 1 && next.type === 'word' && !stream.termsByToken[index + 1]) {
     return stream.skipTerm(index, 'cardinal') > index + 1;
   }
-  const terms = stream.termsByToken[index];
-  if (terms?.some(({ role }) => OPENING_ROLES.has(role)) || stream.continuesWord(index + 1)) {
-    return true;
-  }
-  return stream.vocabulary.compoundPatterns.length > 0 && readNumberWords(stream, index) !== null;
+  const { openingWords, compoundPatterns } = stream.vocabulary;
+  if (stream.termsByToken[index] && openingWords.has(text)) return true;
+  if (next.gap === 'none' && stream.continuesWord(index + 1)) return true;
+  const isCompound = compoundPatterns.length > 0 && splitCompound(stream, text) !== null;
+  return isCompound && readNumberWords(stream, index) !== null;
 }
 
 function readBound(stream: TokenStream, index: number): (Bound & { next: number }) | null {
@@ -64,18 +50,19 @@ function readBound(stream: TokenStream, index: number): (Bound & { next: number 
   return { direction: match.value, symbol, next: match.next };
 }
 
+function isLineHyphen(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  return token?.text === '-' && token.gap === 'lineBreak' && tokens[index + 1]?.gap === 'none';
+}
+
 /** "-12 open" is a bullet, not a negative number, when the next or previous line begins alike. */
 function isBullet({ tokens }: TokenStream, index: number): boolean {
-  const isLineHyphen = (tokenIndex: number) =>
-    tokens[tokenIndex]?.text === '-' &&
-    tokens[tokenIndex].gap === 'lineBreak' &&
-    tokens[tokenIndex + 1]?.gap === 'none';
-  const findLineStart = (step: number) => {
+  if (!isLineHyphen(tokens, index)) return false;
+  return [-1, 1].some((step) => {
     let lineStart = index + step;
     while (tokens[lineStart] && tokens[lineStart]?.gap !== 'lineBreak') lineStart += step;
-    return lineStart;
-  };
-  return isLineHyphen(index) && [-1, 1].map(findLineStart).some(isLineHyphen);
+    return isLineHyphen(tokens, lineStart);
+  });
 }
 
 function addContext(stream: TokenStream, first: number, figure: ParsedFigure): void {

@@ -2,7 +2,7 @@ import { isFullStop } from '../../text/splitSentences';
 import { sliceSpan, type TextSpan } from '../../text/textSpan';
 import type { FigureKind, ParsedFigure } from '../figure';
 import { tokenize, type Token } from './tokenize';
-import type { Role, Term, Vocabulary } from './vocabulary';
+import type { Role, Term, TermsByRole, Vocabulary } from './vocabulary';
 
 /** A value read from the stream, and the index of the first token after it. */
 export interface Match extends Partial<Pick<Term, 'doubt' | 'isAbbreviation' | 'isNative'>> {
@@ -16,7 +16,7 @@ const NO_TOKEN: Token = { type: 'none', text: '', start: 0, end: 0, gap: 'lineBr
 export class TokenStream {
   readonly tokens: Token[];
   /** For each token, the terms that begin with it. */
-  readonly termsByToken: (Term[] | undefined)[];
+  readonly termsByToken: (TermsByRole | undefined)[];
   /** Tokens after this line are hidden, so that a reader cannot cross a line break unnoticed. */
   lastVisibleLine = 0;
 
@@ -70,7 +70,8 @@ export class TokenStream {
 
   /** Matches the longest term with `role`, and its dot unless that dot ends the sentence. */
   matchTerm(index: number, role: Role): Match | null {
-    const term = this.findTerm(index, role);
+    const terms = index < 0 ? undefined : this.termsByToken[index];
+    const term = terms?.get(role)?.find((candidate) => this.hasTokens(index, candidate));
     if (!term) return null;
     const next = index + term.tokens.length;
     const hasDot =
@@ -85,15 +86,6 @@ export class TokenStream {
   createFigure(kind: FigureKind, key: string, first: number, next: number): ParsedFigure {
     const { text, start, end } = this.getSpan(first, next);
     return { text, start, end, kind, key, next };
-  }
-
-  private findTerm(index: number, role: Role): Term | undefined {
-    const terms = index < 0 ? undefined : this.termsByToken[index];
-    if (!terms) return undefined;
-    for (const term of terms) {
-      if (term.role === role && this.hasTokens(index, term)) return term;
-    }
-    return undefined;
   }
 
   private hasTokens(index: number, term: Term): boolean {

@@ -1,3 +1,5 @@
+import { matchSpans } from '../../text/textSpan';
+
 export interface Token {
   type: 'number' | 'word' | 'symbol' | 'url' | 'none';
   /** In lower case, with one kind of apostrophe and one kind of dash. */
@@ -10,13 +12,25 @@ export interface Token {
 }
 
 const TOKEN =
-  /(https?:\/\/[^\s)\]>*]*[^\s)\]>.,;:!?*])|(\d+(?:[.,]\d+|['’]\d{3}(?!\d)){0,8}|(?<![^\s$€£(+~-])\.\d+|\p{N})|([\p{L}\p{M}]+)|[^\s\u200b\u2060]/gu;
+  /https?:\/\/[^\s)\]>*]*[^\s)\]>.,;:!?*]|[\p{L}\p{M}]+|\d+(?:[.,]\d+|['’]\d{3}(?!\d)){0,8}|\.(?<![^\s$€£(+~-]\.)\d+|[^\s\u200b\u2060]/gu;
+const NUMBER_START = /^\.?\p{N}/u;
+const WORD_START = /^[\p{L}\p{M}]/u;
 const DASH = /[‐‑‒–—]/;
 const COMMA_LIST = /^\d+(?:,\d+){2,}$/;
 const COMMA_GROUPS = /^\d{1,3}(?:,\d{3})+$/;
 const COMMA_LIST_ITEM = /\d+|,/g;
 const ISO_TIME_SEPARATOR = /^-\d\dT\d\d:$/;
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/g;
+
+function getTokenType(raw: string): Token['type'] {
+  // Most tokens start with an ASCII letter, and need no regex.
+  const initial = raw.charAt(0);
+  if ((initial >= 'a' && initial <= 'z') || (initial >= 'A' && initial <= 'Z')) {
+    return initial === 'h' && raw.includes('://') ? 'url' : 'word';
+  }
+  if (NUMBER_START.test(raw)) return 'number';
+  return WORD_START.test(raw) ? 'word' : 'symbol';
+}
 
 function normalizeSymbol(symbol: string): string {
   if (symbol === '’') return "'";
@@ -51,19 +65,22 @@ export function tokenize(text: string): Token[] {
     previousEnd = end;
   };
 
-  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
-    const { 0: raw, 1: url, 2: number, 3: word, index: start } = match;
-    const end = start + raw.length;
-    if (word === 'T' && ISO_TIME_SEPARATOR.test(text.slice(start - 3, start + 4))) continue;
-    if (word) addToken('word', (isComposed ? word : word.normalize()).toLowerCase(), start, end);
-    else if (url) addToken('url', url, start, end);
-    else if (!number) addToken('symbol', normalizeSymbol(raw), start, end);
-    else if (!COMMA_LIST.test(raw) || COMMA_GROUPS.test(raw)) addToken('number', raw, start, end);
-    else {
-      for (const { 0: item, index } of raw.matchAll(COMMA_LIST_ITEM)) {
-        const itemStart = start + index;
-        addToken(item === ',' ? 'symbol' : 'number', item, itemStart, itemStart + item.length);
+  let end = 0;
+  for (const raw of text.match(TOKEN) ?? []) {
+    const start = text.indexOf(raw, end);
+    end = start + raw.length;
+    if (raw === 'T' && ISO_TIME_SEPARATOR.test(text.slice(start - 3, start + 4))) continue;
+    const type = getTokenType(raw);
+    if (type === 'word') {
+      addToken(type, (isComposed ? raw : raw.normalize()).toLowerCase(), start, end);
+    } else if (type === 'symbol') {
+      addToken(type, normalizeSymbol(raw), start, end);
+    } else if (COMMA_LIST.test(raw) && !COMMA_GROUPS.test(raw)) {
+      for (const item of matchSpans({ text: raw, start, end }, COMMA_LIST_ITEM)) {
+        addToken(item.text === ',' ? 'symbol' : 'number', item.text, item.start, item.end);
       }
+    } else {
+      addToken(type, raw, start, end);
     }
   }
   return tokens;

@@ -22,18 +22,35 @@ export interface Term {
   doubt?: 'lookalike' | 'article';
 }
 
+/** Within a role, the longest term comes first, then the order is that of language priority. */
+export type TermsByRole = ReadonlyMap<Role, Term[]>;
+
 export interface Vocabulary {
   /** The conventions of the text's own language. */
   lexicon: FigureLexicon;
-  /** Terms by first token: the longest first, then in order of language priority. */
-  terms: ReadonlyMap<string, Term[]>;
+  /** Terms by the text of their first token. */
+  terms: ReadonlyMap<string, TermsByRole>;
+  /** The first tokens of the terms that can begin a figure. */
+  openingWords: ReadonlySet<string>;
   /** One pattern a language. Each splits a compound number word into its morphemes. */
   compoundPatterns: RegExp[];
 }
 
-/** Short notes defeat language detection, so these roles are read in unlisted languages too. */
-const UNLISTED_ROLES: Role[] = ['month', 'weekday', 'cardinal', 'scale', 'currency', 'unit'];
 const MIN_UNLISTED_LENGTH = 4;
+const OPENING_ROLES = new Set<Role>([
+  'cardinal',
+  'ordinal',
+  'fraction',
+  'magnitude',
+  'currency',
+  'month',
+  'weekday',
+  'period',
+  'bound',
+  'minus',
+  'rangeBetween',
+  'clockPrefix',
+]);
 
 function buildTerms(tables: WordSource, lists: WordSource, lexicon?: FigureLexicon): Term[] {
   const articles = parseWordList(lexicon?.articles);
@@ -86,19 +103,33 @@ function buildCompoundPattern(language: Language): RegExp {
   return new RegExp(`${morpheme}(?=${morpheme}*$)`, 'gy');
 }
 
+/** Short notes defeat language detection, so these terms are read in unlisted languages too. */
+function buildUnlistedTerms(language: Language): Term[] {
+  const lexicon = LANGUAGE_PACKS[language].figures;
+  const { month, weekday, cardinal, scale, currency, unit } = lexicon.tables;
+  return buildTerms({ month, weekday, cardinal, scale, currency, unit }, {}, lexicon).filter(
+    ({ role, spelling }) => role === 'month' || spelling.length >= MIN_UNLISTED_LENGTH,
+  );
+}
+
+const unlistedTermsByLanguage: Partial<Record<Language, Term[]>> = {};
+
 function listForeignTerms(primary: Language, secondary: Language[]): Term[] {
   const ordinaryWords = new Set(parseWordList(LANGUAGE_PACKS[primary].figures.lookalikes));
   const isUsable = ({ role, spelling, doubt }: Term) =>
     !ordinaryWords.has(spelling) && (role === 'month' || !doubt);
+  const secondaryTerms = secondary.flatMap(getLanguageTerms).filter(isUsable);
   const unlistedTerms = LANGUAGES.filter((code) => code !== primary && !secondary.includes(code))
-    .flatMap(getLanguageTerms)
-    .filter((term) => UNLISTED_ROLES.includes(term.role))
-    .filter((term) => term.role === 'month' || term.spelling.length >= MIN_UNLISTED_LENGTH)
+    .flatMap((code) => (unlistedTermsByLanguage[code] ??= buildUnlistedTerms(code)))
     .filter(isUsable);
   return [
-    ...secondary.flatMap(getLanguageTerms).filter(isUsable),
-    ...unlistedTerms.map((term): Term => ({ ...term, doubt: 'lookalike' })),
-  ].map((term) => ({ ...term, isNative: false }));
+    ...secondaryTerms.map((term) => ({ ...term, isNative: false })),
+    ...unlistedTerms.map((term): Term => ({ ...term, isNative: false, doubt: 'lookalike' })),
+  ];
+}
+
+function getFirstWord({ tokens }: Term): string {
+  return tokens[0]?.text ?? '';
 }
 
 function buildVocabulary([primary = 'en', ...secondary]: Language[]): Vocabulary {
@@ -107,9 +138,15 @@ function buildVocabulary([primary = 'en', ...secondary]: Language[]): Vocabulary
     ...getSharedTerms(),
     ...listForeignTerms(primary, secondary),
   ].sort((left, right) => right.tokens.length - left.tokens.length);
+  const terms = new Map<string, TermsByRole>();
+  groupBy(allTerms, (term) => [getFirstWord(term)]).forEach((wordTerms, word) => {
+    const termsByRole = groupBy(wordTerms, ({ role }) => [role]);
+    terms.set(word, termsByRole);
+  });
   return {
     lexicon: LANGUAGE_PACKS[primary].figures,
-    terms: groupBy(allTerms, (term) => [term.tokens[0]?.text ?? '']),
+    terms,
+    openingWords: new Set(allTerms.filter(({ role }) => OPENING_ROLES.has(role)).map(getFirstWord)),
     compoundPatterns: [primary, ...secondary]
       .filter((language) => LANGUAGE_PACKS[language].figures.hasCompoundNumbers)
       .map(buildCompoundPattern),
