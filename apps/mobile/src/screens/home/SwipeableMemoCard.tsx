@@ -1,5 +1,5 @@
 import type { Memo } from '@preread/core/records';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Button } from '@/components/common';
@@ -15,7 +15,13 @@ interface SwipeableMemoCardProps {
 export function SwipeableMemoCard({ memo, onOpen, onDelete }: SwipeableMemoCardProps) {
   const swipeable = useRef<SwipeableMethods>(null);
   // A drag also fires the card's press, which must not open the memo.
-  const [isSwiped, setIsSwiped] = useState(false);
+  const [swipedMemoId, setSwipedMemoId] = useState<string | null>(null);
+  const isSwiped = swipedMemoId === memo.id;
+
+  // The timeline reuses this row for other memos.
+  useEffect(() => {
+    if (swipedMemoId !== null && !isSwiped) swipeable.current?.close();
+  }, [swipedMemoId, isSwiped]);
 
   function requestDelete() {
     swipeable.current?.close();
@@ -26,8 +32,8 @@ export function SwipeableMemoCard({ memo, onOpen, onDelete }: SwipeableMemoCardP
     <Swipeable
       ref={swipeable}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
+      onSwipeableOpenStartDrag={() => setSwipedMemoId(memo.id)}
+      onSwipeableClose={() => setSwipedMemoId(null)}
       renderRightActions={() => (
         <View style={styles.action}>
           {isSwiped && (

@@ -55,6 +55,8 @@ export function Timeline({
     <>
       <FlatList
         data={memos}
+        // Keyed by index, so that a search updates the rows instead of mounting new gestures.
+        keyExtractor={(_memo, index) => String(index)}
         renderItem={renderEntry}
         ListHeaderComponent={Notices}
         ListEmptyComponent={emptyView}
