@@ -12,6 +12,7 @@ import { type AdviceState, hasPendingAnswer, selectQuestionSet, selectReview } f
 import type { StoreContext } from './context';
 import type { GenerationState, TaskInput, TaskOutcome } from './generationState';
 import { type LibraryState, selectCurrentVersion, selectMemo } from './libraryState';
+import { recheckVersion } from './memoFields';
 
 const DONE: TaskOutcome<void> = { status: 'done', value: undefined };
 
@@ -25,7 +26,7 @@ function requireVersion({
   ...input
 }: TaskInput): TaskInput & { currentMemo: MemoVersion } {
   if (!currentMemo) throw new Error('The task requires currentMemo, which a draft lacks.');
-  return { ...input, currentMemo };
+  return { ...input, currentMemo: recheckVersion(currentMemo, input.notes) };
 }
 
 export function createAdviceStore(

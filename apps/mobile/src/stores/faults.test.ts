@@ -1,3 +1,4 @@
+import { validateNotes } from '@preread/core/notes';
 import * as fc from 'fast-check';
 import { buildVersion } from '../../../../test/support/recordBuilders';
 import { flushPromises, NOTES, StoreHarness } from '../../../../test/support/storeHarness';
@@ -67,6 +68,8 @@ const ACTIONS = {
   async tapGenerate(simulation, { memoId }) {
     if (!memoId) return;
     const { app, expected } = simulation;
+    // Generate is disabled for notes outside the limits.
+    if (validateNotes(expected.memosById[memoId].notes)) return;
     const isOverQuota = expected.usedCount >= 3 && expected.memosById[memoId].versionCount === 0;
     if (simulation.activeRequest || isOverQuota) {
       const status = simulation.activeRequest ? 'ignored' : 'needsPro';

@@ -5,6 +5,7 @@ import {
   type MemoTask,
   type ModelTask,
 } from '@preread/core/model';
+import { validateNotes } from '@preread/core/notes';
 import type { Memo } from '@preread/core/records';
 import { describeModelError, writeMemo } from '@preread/core/tasks';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -21,6 +22,10 @@ const INITIAL_PROGRESS: GenerationProgress = { stage: 'reading', fraction: 0, pr
 const INTERRUPTED_MESSAGE =
   'Writing stopped when the app went to the background. Your notes are kept.';
 const READ_ONLY_MESSAGE = "Writing is paused because your saved data couldn't be read.";
+const INVALID_NOTES_MESSAGES = {
+  tooShort: 'Your notes are too short to write from. Add to them first.',
+  tooLong: 'Your notes are too long to write from. Shorten them first.',
+};
 
 interface Dependencies {
   library: StoreApi<LibraryState>;
@@ -94,6 +99,9 @@ export function createGenerationStore(
     const memo = selectMemo(library.getState(), request.memoId);
     if (activeRun || !memo) return { status: 'ignored' };
     if (isProRequired(memo, request.task)) return { status: 'needsPro' };
+    const notesProblem = request.task === 'regenerate' && validateNotes(memo.notes);
+    if (notesProblem)
+      return reportFailure(memo, request.task, INVALID_NOTES_MESSAGES[notesProblem]);
 
     const releaseWakeLock = services.system.acquireWakeLock();
     const run = { controller: new AbortController(), wasInterrupted: false };

@@ -4,5 +4,6 @@ export type { DataOutcome } from './dataStore';
 export type { PurchaseOutcome, RestoreOutcome } from './entitlementStore';
 export type { TaskOutcome } from './generationState';
 export { selectCurrentVersion, selectMemo, selectVersions } from './libraryState';
+export { isVersionInFormat, recheckVersion } from './memoFields';
 export { selectCanUseModel } from './modelStore';
 export { selectIsReadOnly } from './storageHealthStore';

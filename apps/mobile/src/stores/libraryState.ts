@@ -24,7 +24,10 @@ export interface LibraryState {
   reuseNotes(memoId: string, changes?: { formatKey?: string; language?: Language }): string | null;
   /** Reads the memo's versions and advice. Call it before showing either. */
   openMemo(memoId: string): Promise<void>;
-  /** For each keystroke. Saves after a pause, and at intervals during continuous input. */
+  /**
+   * For each keystroke. Saves after a pause, and at intervals during continuous input. Removes the
+   * memo's reviews and tough questions, which quote the old notes.
+   */
   updateNotes(memoId: string, notes: string): void;
   /** `formatKey` is a built-in format's key or a template's id. */
   setFormat(memoId: string, formatKey: string): void;
@@ -36,6 +39,7 @@ export interface LibraryState {
   addVersion(memoId: string, content: CheckedMemo, source: VersionSource): MemoVersion | null;
   /** For each keystroke of a hand edit, so that it survives a kill. `undefined` discards it. */
   setPendingEdit(memoId: string, pendingEdit: MemoContent | undefined): void;
+  /** The memo takes the version's format and language. */
   switchVersion(memoId: string, versionId: string): void;
   /** Also deletes its versions and advice. Refunds no quota. Does nothing in read-only storage. */
   deleteMemo(memoId: string): Promise<void>;

@@ -10,13 +10,20 @@ import {
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { StoreContext } from './context';
 import { selectMemo, selectVersions, type LibraryState } from './libraryState';
-import { getLoadedVersions, loadMemoChildren, removeMemoChildren } from './memoChildren';
+import {
+  getLoadedVersions,
+  loadMemoChildren,
+  removeMemoChildren,
+  removeVersionAdvice,
+} from './memoChildren';
 import {
   createBlankDraft,
   findFormatFields,
+  findVersionFormat,
   getBuiltinFormatFields,
   getCurrentVersionFields,
   getDraftPreview,
+  isVersionInFormat,
 } from './memoFields';
 import { createMemoSearch } from './memoSearch';
 
@@ -103,6 +110,7 @@ export function createLibraryStore(context: StoreContext): StoreApi<LibraryState
       const memo = findMemo(memoId);
       if (!memo || memo.notes === notes) return;
       putMemo(replaceNotes(memo, notes));
+      removeVersionAdvice(tables, memoId);
       database.scheduleSave();
     },
     setFormat(memoId, formatKey) {
@@ -143,8 +151,13 @@ export function createLibraryStore(context: StoreContext): StoreApi<LibraryState
       const memo = findMemo(memoId);
       const version = selectVersions(get(), memoId).find(({ id }) => id === versionId);
       if (!memo || !version) return;
+      const format = isVersionInFormat(version, memo)
+        ? undefined
+        : findVersionFormat(version, tables.templates.getRecords());
       // Viewing another version is not an update, so the memo keeps its position in the library.
-      tables.memos.putRecords([{ ...memo, ...getCurrentVersionFields(version) }]);
+      tables.memos.putRecords([
+        { ...memo, ...format, language: version.language, ...getCurrentVersionFields(version) },
+      ]);
       void database.save();
     },
     async deleteMemo(memoId) {

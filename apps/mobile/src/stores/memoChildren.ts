@@ -16,11 +16,16 @@ export async function loadMemoChildren(tables: Tables, memoId: string): Promise<
   ]);
 }
 
-/** Call `loadMemoChildren` first. */
-export function removeMemoChildren(tables: Tables, memoId: string): void {
+/** Removes the reviews and tough questions of every version. Call `loadMemoChildren` first. */
+export function removeVersionAdvice(tables: Tables, memoId: string): void {
   const versionIds = new Set(getLoadedVersions(tables, memoId).map(({ id }) => id));
   tables.reviews.removeRecords(({ versionId }) => versionIds.has(versionId));
   tables.questionSets.removeRecords(({ versionId }) => versionIds.has(versionId));
+}
+
+/** Call `loadMemoChildren` first. */
+export function removeMemoChildren(tables: Tables, memoId: string): void {
+  removeVersionAdvice(tables, memoId);
   tables.coachQuestions.removeRecords((question) => question.memoId === memoId);
-  tables.versions.removeRecords(({ id }) => versionIds.has(id));
+  tables.versions.removeRecords((version) => version.memoId === memoId);
 }

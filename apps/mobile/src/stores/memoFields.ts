@@ -1,4 +1,6 @@
+import { applyManualEdit } from '@preread/core/checks';
 import {
+  BUILTIN_FORMAT_KEYS,
   getFormatHeadings,
   getFormatName,
   isBuiltinFormatKey,
@@ -58,6 +60,23 @@ export function findFormatFields(
     formatName: template.name,
     ...getSnapshots(template.headings),
   };
+}
+
+/** False when the author chose another format or language after `version` was written. */
+export function isVersionInFormat({ sections }: MemoVersion, format: FormatFields): boolean {
+  return sections.map(({ heading }) => heading).join('\n') === format.headingsSnapshot.join('\n');
+}
+
+/** A version stores only its headings. Undefined when its template was since edited or deleted. */
+export function findVersionFormat(version: MemoVersion, templates: readonly Template[]) {
+  return [...BUILTIN_FORMAT_KEYS, ...templates.map(({ id }) => id)]
+    .flatMap((formatKey) => findFormatFields(formatKey, version.language, templates) ?? [])
+    .find((format) => isVersionInFormat(version, format));
+}
+
+/** Recomputes the flags, because the author can change the notes after a version is stored. */
+export function recheckVersion(version: MemoVersion, notes: string): MemoVersion {
+  return { ...version, ...applyManualEdit(version, version, notes) };
 }
 
 /** Collapses white space, and cuts at a word boundary where there is one. */

@@ -7,9 +7,9 @@ import { ScrollScreen } from '@/components/common';
 import { StorageNotice } from '@/components/StorageNotice';
 import { useOpenMemo } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
+import { recheckVersion } from '@/stores';
 import { MemoFooter } from './actions/MemoFooter';
 import { MemoEditor } from './editing/MemoEditor';
-import { recheckVersion } from './memoContent';
 import { MemoReader } from './MemoReader';
 import { PAGE_GUTTER } from './page/PageCard';
 

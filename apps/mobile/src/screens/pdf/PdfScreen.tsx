@@ -5,9 +5,9 @@ import { Button, Card, Group, ScrollScreen, TextField } from '@/components/commo
 import { Share } from '@/components/icons';
 import { useAppStore, useOpenMemo, useServices, useShowToast } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
+import { recheckVersion } from '@/stores';
 import { FlagGroup } from '../memo/checks/FlagGroup';
 import { FlagSheet } from '../memo/checks/FlagSheet';
-import { recheckVersion } from '../memo/memoContent';
 import { OnePageNotice } from '../memo/LengthNotices';
 import { HeaderPreview } from './HeaderPreview';
 

@@ -6,7 +6,7 @@ import { formatQuantity } from '@/components/countLabels';
 import { getFormatAppearance } from '@/components/formatAppearance';
 import { ChevronDown } from '@/components/icons';
 import { useAppStore } from '@/hooks';
-import { selectVersions } from '@/stores';
+import { isVersionInFormat, selectVersions } from '@/stores';
 import { createThemedStyles, ICON_SIZE, SPACE, usePalette } from '@/theme';
 import { buildVersionOptions, getVersionName } from '../versionLabels';
 
@@ -45,13 +45,9 @@ function VersionSwitcher({ version: { id, memoId } }: { version: MemoVersion }) 
 
 export function MemoBadges({ memo, version }: { memo: Memo; version: MemoVersion }) {
   const styles = useStyles();
-  // The author can choose another format after this version was written.
-  const hasCurrentFormat = version.sections.every(
-    ({ heading }, index) => heading === memo.headingsSnapshot[index],
-  );
   return (
     <View style={styles.badges}>
-      {hasCurrentFormat && (
+      {isVersionInFormat(version, memo) && (
         <Tag label={memo.formatName} icon={getFormatAppearance(memo.formatKey).icon} hue="grey" />
       )}
       <Tag label={formatQuantity(version.wordCount, 'word')} hue="grey" />
