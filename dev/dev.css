@@ -115,6 +115,12 @@ textarea {
   margin-top: 10px;
 }
 
+@media (max-width: 384px) {
+  .page-preview iframe {
+    zoom: 0.35;
+  }
+}
+
 @media (min-width: 900px) {
   body {
     display: flex;

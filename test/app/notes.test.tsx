@@ -58,6 +58,13 @@ test('Paste appends a transcript without its timestamps', async () => {
   expect(getNotes()).toBe('typed line\nAna: Cash is 2M.');
 });
 
+test('a double tap on Paste adds the text once', async () => {
+  services.clipboard.readText.mockResolvedValue('cash is 2M\n');
+  await pressButton('Paste');
+  await pressButton('Paste');
+  expect(getNotes()).toBe('typed line\ncash is 2M');
+});
+
 test('a file far over the notes limit is refused with its size', async () => {
   const bytes = Buffer.from('a'.repeat(200_001));
   services.files.pickFile.mockResolvedValue({
@@ -102,6 +109,14 @@ describe('dictation', () => {
     await pressButton('Stop');
     expect(services.dictation.startedLocales).toEqual(['en-US', 'nb-NO']);
     expect(screen.getByRole('button', { name: 'Language: English' })).toBeVisible();
+  });
+
+  test('starts again in the spoken language that was chosen last', async () => {
+    await pressButton('Spoken language: English');
+    await chooseOption('Norwegian');
+    await pressButton('Stop');
+    await pressButton('Dictate');
+    expect(services.dictation.startedLocales).toEqual(['en-US', 'nb-NO', 'nb-NO']);
   });
 
   test('a missing locale is named, and typing is offered', async () => {

@@ -87,6 +87,13 @@ test('the approval of a pending purchase closes the paywall', async () => {
   expect(getCurrentScreenName()).toBe('Home');
 });
 
+test('a pending purchase that goes offline shows one notice', async () => {
+  const services = await openPaywall({ purchaseResult: 'pending' });
+  await pressButton(/^Buy/);
+  await setSwitches(services, { network: 'offline' });
+  expect(screen.getByRole('alert')).toHaveTextContent(STORE_UNAVAILABLE);
+});
+
 test('restoring a subscription closes the paywall', async () => {
   const { billing } = await openPaywall();
   billing.restore = createTestServices({ subscription: 'active' }).billing.restore;

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { auditScreen, clickButton, openApp, startDraft, test } from './support';
+import { auditScreen, clickButton, goBack, openApp, startDraft, test } from './support';
 
 async function importFile(page, name, content) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -19,6 +19,17 @@ test('dictation appends what was heard', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Meeting notes' })).toHaveValue(
     /^typed line\n\S+ \S+/,
   );
+});
+
+test('a double tap on Stop does not reach Generate behind the sheet', async ({ page }) => {
+  await openApp(page);
+  await startDraft(page, 'revenue 4.2M, close 14 March');
+  await clickButton(page, 'Dictate');
+  const stopButton = page.getByRole('button', { name: 'Stop' });
+  const { width, height } = await stopButton.boundingBox();
+  await stopButton.dblclick({ position: { x: width * 0.8, y: height / 2 }, delay: 30 });
+  await goBack(page);
+  await expect(page.getByText('3 of 3 free memos left this month')).toBeVisible();
 });
 
 test('a denied microphone is explained', async ({ page }) => {

@@ -1,13 +1,8 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { SAMPLE_NOTES } from '../../dev/samples';
-import { auditScreen, clickButton, generateMemo, openApp, test } from './support';
+import { auditScreen, chooseMenuAction, clickButton, generateMemo, openApp, test } from './support';
 
 const BOARD_NOTES = SAMPLE_NOTES[0].notes;
-
-async function chooseMenuAction(page: Page, name: string) {
-  await clickButton(page, 'More actions');
-  await clickButton(page, name);
-}
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);

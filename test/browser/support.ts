@@ -45,6 +45,11 @@ export async function chooseOption(page: Page, name: string | RegExp) {
   await page.getByRole('radio', { name, exact: true }).click();
 }
 
+export async function chooseMenuAction(page: Page, name: string) {
+  await clickButton(page, 'More actions');
+  await clickButton(page, name);
+}
+
 export async function goBack(page: Page) {
   await page.getByLabel(/back$/i).filter({ visible: true }).last().click();
 }

@@ -1,7 +1,7 @@
 import type { Memo } from '@preread/core/records';
 import { useAppStore } from '@/hooks';
 import { selectIsReadOnly } from '@/stores';
-import { ConfirmationDialog, ErrorDialog } from './common';
+import { ConfirmationDialog, MessageDialog } from './common';
 
 interface DeleteMemoDialogProps {
   memo: Memo;
@@ -14,7 +14,8 @@ export function DeleteMemoDialog({ memo, onDeleted, onCancel }: DeleteMemoDialog
   const isReadOnly = useAppStore('storageHealth', selectIsReadOnly);
   if (isReadOnly) {
     return (
-      <ErrorDialog
+      <MessageDialog
+        tone="error"
         message="A memo can't be deleted while some of your data can't be read."
         onDismiss={onCancel}
       />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Pill } from './common';
+import { OptionSheet, Pill } from './common';
 import { getFormatAppearance } from './formatAppearance';
-import { FormatSheet } from './FormatSheet';
+import { useFormatOptions } from './useFormatOptions';
 
 interface FormatPickerProps {
   formatKey: string;
@@ -10,6 +10,7 @@ interface FormatPickerProps {
 }
 
 export function FormatPicker({ formatKey, formatName, onChange }: FormatPickerProps) {
+  const { formatOptions } = useFormatOptions();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -21,8 +22,9 @@ export function FormatPicker({ formatKey, formatName, onChange }: FormatPickerPr
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <FormatSheet
+        <OptionSheet
           title="Format"
+          options={formatOptions}
           selectedKey={formatKey}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}

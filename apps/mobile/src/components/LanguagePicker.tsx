@@ -1,8 +1,8 @@
 import type { Language } from '@preread/core/records';
 import { useState } from 'react';
-import { Pill } from './common';
+import { OptionSheet, Pill } from './common';
 import { Languages } from './icons';
-import { getLanguageName, LanguageSheet } from './LanguageSheet';
+import { getLanguageName, getLanguageOptions } from './languageOptions';
 
 interface LanguagePickerProps {
   title?: string;
@@ -23,8 +23,9 @@ export function LanguagePicker({ title = 'Language', language, onChange }: Langu
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <LanguageSheet
+        <OptionSheet
           title={title}
+          options={getLanguageOptions()}
           selectedKey={language}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}

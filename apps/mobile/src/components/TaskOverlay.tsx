@@ -2,7 +2,7 @@ import type { GenerationProgress, ModelTask } from '@preread/core/model';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement, useAppStore } from '@/hooks';
 import { TEXT_STYLES } from '@/theme';
-import { AppText, Button, Dialog, ErrorDialog, IconDisc, ProgressBar } from './common';
+import { AppText, Button, Dialog, IconDisc, MessageDialog, ProgressBar } from './common';
 import { PenLine } from './icons';
 
 const TASK_TITLES: Record<ModelTask, string> = {
@@ -57,7 +57,9 @@ function ProgressDialog({ task, progress }: { task: ModelTask; progress: Generat
 export function TaskOverlay() {
   const { activeTask, failure, dismissFailure } = useAppStore('generation', (state) => state);
   if (activeTask) return <ProgressDialog task={activeTask.task} progress={activeTask.progress} />;
-  return failure && <ErrorDialog message={failure.message} onDismiss={dismissFailure} />;
+  return (
+    failure && <MessageDialog tone="error" message={failure.message} onDismiss={dismissFailure} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement, useAppStore } from '@/hooks';
 import { createThemedStyles, ICON_SIZE, RADIUS, SPACE, usePalette } from '@/theme';
-import { AppText } from './common';
+import { AppText, Bar } from './common';
 import { CircleAlert, CircleCheck, Info } from './icons';
 
 const TONES = {
@@ -21,14 +21,14 @@ export function ToastHost() {
   if (!toast) return null;
   const { ToneIcon, hue } = TONES[toast.tone];
   return (
-    <View style={[styles.host, { top: insets.top + SPACE.sm }]}>
+    <Bar style={[styles.host, { top: insets.top + SPACE.sm }]}>
       <Animated.View key={toast.id} role="status" entering={FadeInUp} style={styles.toast}>
         <ToneIcon color={palette.hues[hue].text} size={ICON_SIZE.row} />
         <AppText variant="notice" style={styles.message}>
           {toast.message}
         </AppText>
       </Animated.View>
-    </View>
+    </Bar>
   );
 }
 

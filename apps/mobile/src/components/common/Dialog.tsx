@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '@/theme';
+import { Bar } from './Bar';
 import { Card } from './Card';
 import { Overlay } from './Overlay';
 
@@ -17,7 +18,7 @@ export function Dialog({ title, onDismiss, buttons, children }: DialogProps) {
     <Overlay title={title} position="center" onDismiss={onDismiss}>
       <Card style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-        {buttons}
+        <Bar style={styles.buttons}>{buttons}</Bar>
       </Card>
     </Overlay>
   );
@@ -32,4 +33,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
   },
   content: { gap: SPACE.row, padding: SPACE.sm },
+  buttons: { gap: SPACE.sm },
 });

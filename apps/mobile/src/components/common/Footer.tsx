@@ -1,15 +1,16 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, createThemedStyles, SPACE } from '@/theme';
+import { Bar } from './Bar';
 
 export function Footer({ children, onLayout }: Pick<ViewProps, 'children' | 'onLayout'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-      <View onLayout={onLayout} style={styles.content}>
+      <Bar onLayout={onLayout} style={styles.content}>
         {children}
-      </View>
+      </Bar>
     </View>
   );
 }

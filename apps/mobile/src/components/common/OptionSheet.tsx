@@ -10,7 +10,7 @@ export interface OptionSheetProps<Key> {
   title: string;
   options: readonly Option<Key>[];
   selectedKey: Key;
-  onSelect(key: Key): void;
+  onSelect(key: NoInfer<Key>): void;
   /** Also called after a selection. */
   onClose(): void;
 }

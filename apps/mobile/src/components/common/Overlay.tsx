@@ -26,6 +26,11 @@ export function Overlay({ title, position, onDismiss, children }: OverlayProps) 
     onDismiss();
     return true;
   });
+  // A sheet reaches the bottom edge, and pads its own content.
+  const safeAreaPadding = {
+    paddingTop: insets.top + SPACE.lg,
+    paddingBottom: position === 'center' ? insets.bottom + SPACE.lg : 0,
+  };
   useAnnouncement(title);
   useEffect(() => {
     Keyboard.dismiss();
@@ -37,7 +42,7 @@ export function Overlay({ title, position, onDismiss, children }: OverlayProps) 
     <OverlayPortal>
       <Animated.View entering={SCRIM_ENTRANCE} style={[StyleSheet.absoluteFill, styles.scrim]} />
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-        <View style={[styles.frame, styles[position], { paddingTop: insets.top + SPACE.lg }]}>
+        <View style={[styles.frame, styles[position], safeAreaPadding]}>
           {position === 'bottom' && (
             <Pressable
               aria-hidden
@@ -66,6 +71,6 @@ const useStyles = createThemedStyles((palette) => ({
   scrim: { backgroundColor: palette.scrim },
   frame: { flex: 1 },
   bottom: { justifyContent: 'flex-end' },
-  center: { justifyContent: 'center', padding: SPACE.lg },
+  center: { justifyContent: 'center', paddingHorizontal: SPACE.lg },
   panel: { ...CONTENT_COLUMN, flexShrink: 1 },
 }));

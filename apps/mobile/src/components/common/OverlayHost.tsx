@@ -3,17 +3,30 @@ import {
   type ReactNode,
   useCallback,
   useContext,
+  useEffect,
   useId,
   useLayoutEffect,
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
 type SetLayer = (layerId: string, content: ReactNode) => void;
 
 const SetLayerContext = createContext<SetLayer>(() => {
   throw new Error('OverlayPortal must be rendered inside an OverlayHost.');
 });
+
+/** True briefly after `value` changes. */
+function useHasJustChanged(value: unknown): boolean {
+  const [settledValue, setSettledValue] = useState(value);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setSettledValue(value), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, [value]);
+  return value !== settledValue;
+}
 
 /**
  * Draws sheets and dialogs above its children. React Native's Modal is not used: it would sit
@@ -29,6 +42,9 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       return nextLayers;
     });
   }, []);
+  // The second tap of a double tap would hit whichever control the first one put under the finger.
+  const shouldBlockTouches = useHasJustChanged([...layers.keys()].at(-1));
+
   return (
     <SetLayerContext value={setLayer}>
       <View aria-hidden={layers.size > 0} collapsable={false} style={styles.content}>
@@ -44,6 +60,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           {content}
         </View>
       ))}
+      {shouldBlockTouches && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </SetLayerContext>
   );
 }

@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
   },
-  wrapping: { flexShrink: 1 },
+  wrapping: { maxWidth: '100%' },
   tickPlaceholder: { width: ICON_SIZE.row },
 });

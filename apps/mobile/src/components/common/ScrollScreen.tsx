@@ -12,6 +12,8 @@ import { Footer } from './Footer';
 interface ScrollScreenProps {
   footer?: ReactNode;
   gutter?: number;
+  /** The height below the focused field that must also stay above the keyboard. */
+  heightBelowField?: number;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
@@ -20,6 +22,7 @@ interface ScrollScreenProps {
 export function ScrollScreen({
   footer,
   gutter = SPACE.md,
+  heightBelowField = SPACE.lg,
   scrollRef,
   children,
 }: ScrollScreenProps) {
@@ -34,7 +37,7 @@ export function ScrollScreen({
       <KeyboardAwareScrollView
         ref={scrollRef}
         tabIndex={0}
-        bottomOffset={footerHeight + SPACE.lg}
+        bottomOffset={footerHeight + heightBelowField}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={[styles.content, padding]}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, RADIUS, SPACE } from '@/theme';
 import { AppText } from './AppText';
+import { Bar } from './Bar';
 import { Overlay } from './Overlay';
 import { TextButton } from './TextButton';
 
@@ -22,12 +23,12 @@ export function Sheet({ title, closeLabel = 'Cancel', onClose, footer, children 
   return (
     <Overlay title={title} position="bottom" onDismiss={onClose}>
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-        <View style={styles.header}>
+        <Bar style={styles.header}>
           <AppText role="heading" variant="cardTitle" style={styles.title}>
             {title}
           </AppText>
           <TextButton label={closeLabel} onPress={onClose} />
-        </View>
+        </Bar>
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -35,7 +36,7 @@ export function Sheet({ title, closeLabel = 'Cancel', onClose, footer, children 
         >
           {children}
         </ScrollView>
-        {footer ? <View style={styles.content}>{footer}</View> : null}
+        {footer ? <Bar style={styles.footer}>{footer}</Bar> : null}
       </View>
     </Overlay>
   );
@@ -61,4 +62,5 @@ const useStyles = createThemedStyles((palette) => ({
   },
   title: { flex: 1 },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+  footer: { gap: SPACE.sm, padding: SPACE.md, paddingTop: SPACE.sm },
 }));

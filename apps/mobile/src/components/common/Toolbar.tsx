@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Icon } from '@/components/icons';
-import { BAR_FONT_SCALE_LIMIT, ICON_SIZE, SPACE, usePalette } from '@/theme';
+import { ICON_SIZE, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -11,7 +11,7 @@ interface ToolbarAction {
   isDisabled?: boolean;
 }
 
-/** A row of labelled icon buttons. */
+/** A footer's row of labelled icon buttons. Only labels of several words wrap. */
 export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }) {
   const palette = usePalette();
   return (
@@ -22,10 +22,10 @@ export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }) {
           aria-label={label}
           disabled={isDisabled}
           onPress={() => onPress()}
-          style={styles.action}
+          style={[styles.action, label.includes(' ') && styles.wrapping]}
         >
           <ActionIcon color={palette.hues.blue.text} size={ICON_SIZE.header} />
-          <AppText variant="tag" hue="blue" isCentered maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
+          <AppText variant="tag" hue="blue" isCentered>
             {label}
           </AppText>
         </Touchable>
@@ -35,13 +35,13 @@ export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', gap: SPACE.xs },
+  toolbar: { flexDirection: 'row', gap: 6 },
   action: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: 2,
     paddingTop: 2,
   },
+  wrapping: { flexShrink: 1 },
 });

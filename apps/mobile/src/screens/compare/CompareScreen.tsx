@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { Group, ScrollScreen } from '@/components/common';
+import { Group, OptionRow, ScrollScreen } from '@/components/common';
 import { useAppStore, useOpenMemo } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectVersions } from '@/stores';
 import { PAGE_GUTTER } from '../memo/page/PageCard';
+import { buildVersionOptions } from '../memo/versionLabels';
 import { Comparison } from './Comparison';
-import { VersionRow } from './VersionRow';
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>) {
   const { memoId } = route.params;
@@ -19,19 +19,20 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>) {
   const oldVersion = versions.find(({ id }) => id === oldVersionId);
   const newVersion = versions.find(({ id }) => id === newVersionId);
   if (!memo || !oldVersion || !newVersion) return null;
+  const options = buildVersionOptions(versions);
   return (
     <ScrollScreen gutter={PAGE_GUTTER}>
       <Group>
-        <VersionRow
+        <OptionRow
           label="From"
-          versions={versions}
-          selectedId={oldVersion.id}
+          options={options}
+          selectedKey={oldVersion.id}
           onSelect={setOldVersionId}
         />
-        <VersionRow
+        <OptionRow
           label="To"
-          versions={versions}
-          selectedId={newVersion.id}
+          options={options}
+          selectedKey={newVersion.id}
           onSelect={setNewVersionId}
         />
       </Group>

@@ -1,5 +1,14 @@
 import { useState } from 'react';
-import { AppText, Button, Card, Group, Notice, Row, ScrollScreen } from '@/components/common';
+import {
+  AppText,
+  Button,
+  Card,
+  Group,
+  MessageDialog,
+  Notice,
+  Row,
+  ScrollScreen,
+} from '@/components/common';
 import { formatCount } from '@/components/countLabels';
 import {
   ArchiveRestore,
@@ -12,7 +21,6 @@ import {
 import { StorageNotice } from '@/components/StorageNotice';
 import { useAppStore } from '@/hooks';
 import type { DataOutcome } from '@/stores';
-import { OutcomeDialog } from './OutcomeDialog';
 
 export function DataScreen() {
   const { counts, activeOperation, exportBackup, restoreBackup } = useAppStore(
@@ -67,7 +75,13 @@ export function DataScreen() {
           />
         </Card>
       </Group>
-      {outcome && <OutcomeDialog outcome={outcome} onDismiss={() => setOutcome(null)} />}
+      {outcome && outcome.status !== 'cancelled' && (
+        <MessageDialog
+          tone={outcome.status === 'done' ? 'success' : 'error'}
+          message={outcome.message}
+          onDismiss={() => setOutcome(null)}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -5,7 +5,7 @@ import { formatCount } from '@/components/countLabels';
 import { Sparkles } from '@/components/icons';
 import { useAnnouncement, useAppNavigation, useAppStore, useOutcomeHandler } from '@/hooks';
 import { selectCanUseModel } from '@/stores';
-import { BAR_FONT_SCALE_LIMIT, SPACE } from '@/theme';
+import { SPACE } from '@/theme';
 import { useMemoField } from './useMemoField';
 
 const DISABLED_REASONS = {
@@ -34,11 +34,11 @@ export function GenerateBar({ memoId }: { memoId: string }) {
   return (
     <View style={styles.bar}>
       <View style={styles.status}>
-        <AppText variant="label" hue={hue} maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
+        <AppText variant="label" hue={hue}>
           {`${formatCount(notes.length)} / ${formatCount(MAX_NOTES_CHARACTERS)} characters`}
         </AppText>
         {problem && (
-          <AppText variant="hint" hue={hue} maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
+          <AppText variant="hint" hue={hue}>
             {DISABLED_REASONS[problem]}
           </AppText>
         )}

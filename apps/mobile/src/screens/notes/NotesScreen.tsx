@@ -1,5 +1,5 @@
 import { convertPastedTranscript } from '@preread/core/import';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { BareInput, FixedScreen } from '@/components/common';
 import { FormatPicker } from '@/components/FormatPicker';
@@ -8,7 +8,7 @@ import { ModelGate } from '@/components/ModelGate';
 import { StorageNotice } from '@/components/StorageNotice';
 import { useAppStore } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
-import { RADIUS, SPACE, usePalette } from '@/theme';
+import { BAR_FONT_SCALE_LIMIT, RADIUS, SPACE, usePalette } from '@/theme';
 import { GenerateBar } from './GenerateBar';
 import { NotesHeader } from './NotesHeader';
 import { NotesToolbar } from './NotesToolbar';
@@ -53,11 +53,12 @@ export function NotesScreen({ route }: ScreenProps<'Notes'>) {
   const { memoId } = route.params;
   // On a small phone the keyboard leaves room for little more than the text and Generate.
   const isTyping = useKeyboardState((state) => state.isVisible);
+  const hasLargeText = useWindowDimensions().fontScale >= BAR_FONT_SCALE_LIMIT;
   return (
     <FixedScreen
       footer={
         <>
-          <NotesToolbar memoId={memoId} />
+          <NotesToolbar memoId={memoId} isHidden={isTyping && hasLargeText} />
           <GenerateBar memoId={memoId} />
         </>
       }

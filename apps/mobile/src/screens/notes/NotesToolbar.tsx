@@ -1,6 +1,6 @@
 import { importNotesText } from '@preread/core/import';
 import { appendToNotes, validateNotes } from '@preread/core/notes';
-import type { Memo } from '@preread/core/records';
+import type { Language, Memo } from '@preread/core/records';
 import { useState } from 'react';
 import { Toolbar } from '@/components/common';
 import { ClipboardPaste, FileUp, Lightbulb, Mic } from '@/components/icons';
@@ -10,7 +10,7 @@ import { DictationSheet } from './dictation/DictationSheet';
 import { ImportSheet } from './import/ImportSheet';
 import { type ImportResult, pickNotesFile } from './import/pickNotesFile';
 
-export function NotesToolbar({ memoId }: { memoId: string }) {
+export function NotesToolbar({ memoId, isHidden }: { memoId: string; isHidden: boolean }) {
   const navigation = useAppNavigation();
   const { clipboard, files } = useServices();
   const { library } = useStores();
@@ -22,6 +22,7 @@ export function NotesToolbar({ memoId }: { memoId: string }) {
     (state) => validateNotes(selectMemo(state, memoId)?.notes ?? '') === null,
   );
   const [memoBeforeDictation, setMemoBeforeDictation] = useState<Memo>();
+  const [spokenLanguage, setSpokenLanguage] = useState<Language>();
   const [importResult, setImportResult] = useState<ImportResult | null>(null);
   const getMemo = () => selectMemo(library.getState(), memoId);
 
@@ -33,6 +34,8 @@ export function NotesToolbar({ memoId }: { memoId: string }) {
     const { kind, text } = importNotesText(await clipboard.readText());
     if (text === '')
       return showToast('Nothing to paste. Copy your notes first, and allow pasting.');
+    if (`\n${getMemo()?.notes}`.endsWith(`\n${text}`))
+      return showToast('That is already in your notes.');
     appendText(text);
     if (kind === 'transcript') showToast('Transcript added without its timestamps.', 'success');
   }
@@ -43,22 +46,26 @@ export function NotesToolbar({ memoId }: { memoId: string }) {
 
   return (
     <>
-      <Toolbar
-        actions={[
-          { icon: ClipboardPaste, label: 'Paste', onPress: pasteClipboard },
-          { icon: Mic, label: 'Dictate', onPress: () => setMemoBeforeDictation(getMemo()) },
-          { icon: FileUp, label: 'Import', onPress: chooseFile },
-          {
-            icon: Lightbulb,
-            label: "Coach: what's missing?",
-            isDisabled: !canUseModel || !hasValidNotes,
-            onPress: () => navigation.navigate('Coach', { memoId }),
-          },
-        ]}
-      />
+      {!isHidden && (
+        <Toolbar
+          actions={[
+            { icon: ClipboardPaste, label: 'Paste', onPress: pasteClipboard },
+            { icon: Mic, label: 'Dictate', onPress: () => setMemoBeforeDictation(getMemo()) },
+            { icon: FileUp, label: 'Import', onPress: chooseFile },
+            {
+              icon: Lightbulb,
+              label: "Coach: what's missing?",
+              isDisabled: !canUseModel || !hasValidNotes,
+              onPress: () => navigation.navigate('Coach', { memoId }),
+            },
+          ]}
+        />
+      )}
       {memoBeforeDictation && (
         <DictationSheet
           memo={memoBeforeDictation}
+          initialLanguage={spokenLanguage ?? memoBeforeDictation.language}
+          onLanguageChange={setSpokenLanguage}
           onClose={() => setMemoBeforeDictation(undefined)}
         />
       )}

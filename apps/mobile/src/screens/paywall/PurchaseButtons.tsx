@@ -55,7 +55,7 @@ export function PurchaseButtons({ product, isStoreUnavailable }: PurchaseButtons
       {errorMessage && !isErrorAlreadyShown && (
         <Notice isAlert hue="red" icon={CircleAlert} message={errorMessage} />
       )}
-      {isPurchasePending && !errorMessage && (
+      {isPurchasePending && !errorMessage && !isStoreUnavailable && (
         <Notice isAlert hue="blue" icon={Info} message={PURCHASE_PENDING} />
       )}
       <Button

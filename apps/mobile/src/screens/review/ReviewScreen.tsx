@@ -14,6 +14,9 @@ import { CheckList } from './CheckList';
 import { ScoreSummary } from './ScoreSummary';
 import { SuggestionCard } from './SuggestionCard';
 
+/** An answer field's hint and its Apply button. */
+const HEIGHT_BELOW_ANSWER_FIELD = 112;
+
 function NoSuggestionsNotice({ checks }: Pick<Review, 'checks'>) {
   return checks.every(({ isPassed }) => isPassed) ? (
     <Notice hue="green" icon={CircleCheck} message="Every check passes. Nothing to change." />
@@ -61,7 +64,10 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>) {
   const openSuggestions = review.suggestions.filter(({ applied }) => !applied);
   const hasApplied = openSuggestions.length < review.suggestions.length;
   return (
-    <ScrollScreen footer={hasApplied && <Button label="View memo" onPress={navigation.goBack} />}>
+    <ScrollScreen
+      heightBelowField={HEIGHT_BELOW_ANSWER_FIELD}
+      footer={hasApplied && <Button label="View memo" onPress={navigation.goBack} />}
+    >
       <UnsavedChangesGuard
         hasChanges={openSuggestions.some(({ id }) => answersById[id]?.trim())}
         message="You typed an answer that is not applied to the memo yet."

@@ -1,11 +1,13 @@
 import { MAX_SUB_SCORE } from '@preread/core/advice';
 import type { Review } from '@preread/core/records';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Card, ProgressBar } from '@/components/common';
 import { BAR_FONT_SCALE_LIMIT, type Hue, SPACE, type TextVariant } from '@/theme';
 import { CATEGORIES } from './categories';
 
 const MAX_OVERALL_SCORE = 100;
+/** Fits the longest word of a tile's label at the default text size. */
+const MIN_TILE_LABEL_WIDTH = 62;
 
 function getGrade(fraction: number): { hue: Hue; verdict: string } {
   if (fraction === 1) return { hue: 'green', verdict: 'Board-ready' };
@@ -43,8 +45,9 @@ function Score({ label, score, maxScore, variant, hue }: ScoreProps) {
 
 function ScoreTile({ label, score }: { label: string; score: number }) {
   const fraction = score / MAX_SUB_SCORE;
+  const fontScale = Math.min(useWindowDimensions().fontScale, BAR_FONT_SCALE_LIMIT);
   return (
-    <Card style={styles.tile}>
+    <Card style={[styles.tile, { minWidth: MIN_TILE_LABEL_WIDTH * fontScale + 2 * SPACE.row }]}>
       <AppText
         variant="hint"
         hue="grey"
@@ -104,7 +107,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   score: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.xs },
-  tiles: { flexDirection: 'row', gap: SPACE.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   tile: { flex: 1, gap: SPACE.xs, padding: SPACE.row },
   tileLabel: { flexGrow: 1 },
 });

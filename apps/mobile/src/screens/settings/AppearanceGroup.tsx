@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { Group, OptionSheet, Row } from '@/components/common';
+import { Group, OptionRow } from '@/components/common';
 import { SunMoon } from '@/components/icons';
 import { useAppStore } from '@/hooks';
 
@@ -11,26 +10,15 @@ const APPEARANCE_OPTIONS = [
 
 export function AppearanceGroup() {
   const { settings, updateSettings } = useAppStore('settings', (state) => state);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <>
-      <Group title="Appearance">
-        <Row
-          icon={SunMoon}
-          label="Theme"
-          value={APPEARANCE_OPTIONS.find(({ key }) => key === settings.appearance)?.label}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </Group>
-      {isSheetOpen && (
-        <OptionSheet
-          title="Theme"
-          options={APPEARANCE_OPTIONS}
-          selectedKey={settings.appearance}
-          onSelect={(appearance) => updateSettings({ appearance })}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <Group title="Appearance">
+      <OptionRow
+        icon={SunMoon}
+        label="Theme"
+        options={APPEARANCE_OPTIONS}
+        selectedKey={settings.appearance}
+        onSelect={(appearance) => updateSettings({ appearance })}
+      />
+    </Group>
   );
 }

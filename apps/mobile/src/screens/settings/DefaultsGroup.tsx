@@ -1,49 +1,28 @@
-import { useState } from 'react';
-import { Group, Row } from '@/components/common';
-import { FormatSheet, useFormatOptions } from '@/components/FormatSheet';
+import { Group, OptionRow } from '@/components/common';
 import { Languages, LayoutTemplate } from '@/components/icons';
-import { getLanguageName, LanguageSheet } from '@/components/LanguageSheet';
+import { getLanguageOptions } from '@/components/languageOptions';
+import { useFormatOptions } from '@/components/useFormatOptions';
 import { useAppStore } from '@/hooks';
 
 export function DefaultsGroup() {
   const { settings, updateSettings } = useAppStore('settings', (state) => state);
-  const { builtinOptions, customOptions } = useFormatOptions();
-  const [openSheet, setOpenSheet] = useState<'format' | 'language' | null>(null);
-  const defaultFormat = [...builtinOptions, ...customOptions].find(
-    ({ key }) => key === settings.defaultFormatKey,
-  );
+  const { formatOptions } = useFormatOptions();
   return (
-    <>
-      <Group title="Defaults for new memos">
-        <Row
-          icon={LayoutTemplate}
-          label="Format"
-          value={defaultFormat?.label}
-          onPress={() => setOpenSheet('format')}
-        />
-        <Row
-          icon={Languages}
-          label="Language"
-          value={getLanguageName(settings.defaultLanguage)}
-          onPress={() => setOpenSheet('language')}
-        />
-      </Group>
-      {openSheet === 'format' && (
-        <FormatSheet
-          title="Default format"
-          selectedKey={settings.defaultFormatKey}
-          onSelect={(defaultFormatKey) => updateSettings({ defaultFormatKey })}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
-      {openSheet === 'language' && (
-        <LanguageSheet
-          title="Default language"
-          selectedKey={settings.defaultLanguage}
-          onSelect={(defaultLanguage) => updateSettings({ defaultLanguage })}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
-    </>
+    <Group title="Defaults for new memos">
+      <OptionRow
+        icon={LayoutTemplate}
+        label="Format"
+        options={formatOptions}
+        selectedKey={settings.defaultFormatKey}
+        onSelect={(defaultFormatKey) => updateSettings({ defaultFormatKey })}
+      />
+      <OptionRow
+        icon={Languages}
+        label="Language"
+        options={getLanguageOptions()}
+        selectedKey={settings.defaultLanguage}
+        onSelect={(defaultLanguage) => updateSettings({ defaultLanguage })}
+      />
+    </Group>
   );
 }

@@ -1,9 +1,9 @@
 import { isBuiltinFormatKey } from '@preread/core/formats';
 import { useState } from 'react';
 import { Button, EmptyView, Group, Row, ScrollScreen } from '@/components/common';
-import { useFormatOptions } from '@/components/FormatSheet';
 import { LayoutTemplate, Plus } from '@/components/icons';
 import { StorageNotice } from '@/components/StorageNotice';
+import { useFormatOptions } from '@/components/useFormatOptions';
 import type { ScreenProps } from '@/navigation/routes';
 import { BuiltinFormatSheet } from './BuiltinFormatSheet';
 

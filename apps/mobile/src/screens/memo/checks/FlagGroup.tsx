@@ -1,33 +1,15 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/common';
-import { SPACE } from '@/theme';
+import { Section, type SectionProps } from '@/components/common';
 import { FlagList } from './FlagList';
 
-interface FlagGroupProps extends ComponentProps<typeof FlagList> {
-  title: string;
-  footnote?: string;
-}
+type FlagGroupProps = ComponentProps<typeof FlagList> & Omit<SectionProps, 'children'>;
 
 /** A titled list of flags outside the memo's page. */
-export function FlagGroup({ title, footnote, flags, onOpenFlag }: FlagGroupProps) {
+export function FlagGroup({ flags, onOpenFlag, ...captions }: FlagGroupProps) {
   if (flags.length === 0) return null;
   return (
-    <View style={styles.group}>
-      <AppText role="heading" variant="label" hue="grey" style={styles.caption}>
-        {title}
-      </AppText>
+    <Section {...captions}>
       <FlagList flags={flags} onOpenFlag={onOpenFlag} />
-      {footnote ? (
-        <AppText variant="hint" hue="grey" style={styles.caption}>
-          {footnote}
-        </AppText>
-      ) : null}
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { gap: SPACE.sm },
-  caption: { paddingHorizontal: SPACE.md },
-});

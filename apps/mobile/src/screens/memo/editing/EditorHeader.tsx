@@ -54,6 +54,12 @@ export const EditorHeader = memo(function EditorHeader({ version, notes }: Edito
 
   useEffect(() => navigation.addListener('beforeRemove', saveEdit));
 
+  // With large text, a small phone has no room for the title beside two buttons.
+  useEffect(() => {
+    navigation.setOptions({ headerTitle: '' });
+    return () => navigation.setOptions({ headerTitle: undefined });
+  }, [navigation]);
+
   return (
     <>
       <HeaderActions>

@@ -1,10 +1,10 @@
 import { appendToNotes } from '@preread/core/notes';
-import type { Memo } from '@preread/core/records';
+import type { Language, Memo } from '@preread/core/records';
 import { StyleSheet, View } from 'react-native';
 import { Button, Notice, Sheet } from '@/components/common';
 import { MicOff, Square } from '@/components/icons';
 import { LanguagePicker } from '@/components/LanguagePicker';
-import { getLanguageName } from '@/components/LanguageSheet';
+import { getLanguageName } from '@/components/languageOptions';
 import { useAppStore, useServices } from '@/hooks';
 import { describeEndReason } from './describeEndReason';
 import { ElapsedTime } from './ElapsedTime';
@@ -15,15 +15,22 @@ import { useDictationSession } from './useDictationSession';
 interface DictationSheetProps {
   /** The memo as it was when the sheet opened. */
   memo: Memo;
+  initialLanguage: Language;
+  onLanguageChange(language: Language): void;
   onClose(): void;
 }
 
-export function DictationSheet({ memo, onClose }: DictationSheetProps) {
+export function DictationSheet({
+  memo,
+  initialLanguage,
+  onLanguageChange,
+  onClose,
+}: DictationSheetProps) {
   const { system } = useServices();
   const updateNotes = useAppStore('library', (state) => state.updateNotes);
   // Words reach the notes as they are heard, so a kill before Stop loses none.
   const { status, transcript, language, restartSession, stopSession } = useDictationSession(
-    memo.language,
+    initialLanguage,
     (text) => updateNotes(memo.id, appendToNotes(memo.notes, text)),
   );
   const isActive = status === 'starting' || status === 'listening' || status === 'stopping';
@@ -31,6 +38,11 @@ export function DictationSheet({ memo, onClose }: DictationSheetProps) {
     ? null
     : describeEndReason(status, getLanguageName(language), system.platform);
   const hasStarted = isActive || transcript.finalText !== '';
+
+  function changeLanguage(nextLanguage: Language) {
+    restartSession(nextLanguage);
+    onLanguageChange(nextLanguage);
+  }
 
   async function stopAndClose() {
     if (isActive) await stopSession();
@@ -58,7 +70,7 @@ export function DictationSheet({ memo, onClose }: DictationSheetProps) {
   return (
     <Sheet title="Dictation" closeLabel="Close" onClose={stopAndClose} footer={footer}>
       <View style={styles.picker}>
-        <LanguagePicker title="Spoken language" language={language} onChange={restartSession} />
+        <LanguagePicker title="Spoken language" language={language} onChange={changeLanguage} />
       </View>
       {explanation && (
         <Notice

@@ -1,7 +1,6 @@
 import { BUILTIN_FORMAT_KEYS, getFormatHeadings, getFormatName } from '@preread/core/formats';
 import type { Heading } from '@preread/core/records';
 import { useAppStore } from '@/hooks';
-import { OptionSheet, type OptionSheetProps } from './common';
 import { getFormatAppearance } from './formatAppearance';
 
 function createOption(key: string, label: string, headings: readonly Heading[]) {
@@ -12,15 +11,9 @@ function createOption(key: string, label: string, headings: readonly Heading[]) 
 /** Row props for the built-in formats and for the custom templates. */
 export function useFormatOptions() {
   const templates = useAppStore('templates', (state) => state.templates);
-  return {
-    builtinOptions: BUILTIN_FORMAT_KEYS.map((key) =>
-      createOption(key, getFormatName(key), getFormatHeadings(key, 'en')),
-    ),
-    customOptions: templates.map(({ id, name, headings }) => createOption(id, name, headings)),
-  };
-}
-
-export function FormatSheet(props: Omit<OptionSheetProps<string>, 'options'>) {
-  const { builtinOptions, customOptions } = useFormatOptions();
-  return <OptionSheet {...props} options={[...customOptions, ...builtinOptions]} />;
+  const builtinOptions = BUILTIN_FORMAT_KEYS.map((key) =>
+    createOption(key, getFormatName(key), getFormatHeadings(key, 'en')),
+  );
+  const customOptions = templates.map(({ id, name, headings }) => createOption(id, name, headings));
+  return { builtinOptions, customOptions, formatOptions: [...customOptions, ...builtinOptions] };
 }
