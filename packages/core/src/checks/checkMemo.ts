@@ -30,8 +30,9 @@ function createCleanDraft(
     const cleanText = mapSentences(text, (sentence) =>
       isAuthored(sentence) ? sentence.text : cleanSentence(sentence.text, notes, language),
     );
-    return guardPassage(cleanText, splitSentences(cleanText).filter(isAuthored), language, analysis)
-      .text;
+    const lockedSpans =
+      authoredSentences.length > 0 ? splitSentences(cleanText).filter(isAuthored) : [];
+    return guardPassage(cleanText, lockedSpans, language, analysis).text;
   });
   const draft = { ...cleanContent, language, flags, resolutions, authoredSentences };
   return { ...draft, ...removeRepeats(draft) };

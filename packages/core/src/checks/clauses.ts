@@ -3,8 +3,9 @@ import type { CueKind, NoteLine, NotesAnalysis } from '../notes';
 import { matchCues } from '../notes/cues';
 import { getStemmer } from '../notes/keywords';
 import { findSpanAt, findSpansIn, type Range } from '../notes/spans';
+import { foldWord } from '../notes/words';
 import type { Language } from '../records';
-import { foldText, splitSentences, type TextSpan } from '../text';
+import { splitSentences, type TextSpan } from '../text';
 import { matchSpans } from '../text/textSpan';
 
 export interface Cue extends TextSpan {
@@ -39,7 +40,7 @@ export function splitClauses(
   cueLanguages = languages,
 ): Clause[] {
   const tokens = matchSpans(sentence, WORD);
-  const words = foldText(tokens.map(({ text }) => text).join(' ')).split(' ');
+  const words = tokens.map(({ text }) => foldWord(text));
   const stems = words.map(getStemmer(languages));
   const cues = matchCues(words, cueLanguages).map((match): Cue => {
     const start = tokens[match.start]?.start ?? 0;

@@ -97,6 +97,7 @@ export function findContradiction(
     return scope === undefined || otherScope === undefined || scope === otherScope;
   };
   const [first, ...others] = (getCandidateLines(analysis).get(getStemKey(subject[0] ?? '')) ?? [])
+    .filter(({ figures }) => figures.some((figure) => isAlternative(origin.figure, figure)))
     .filter(({ keywords }) => getCoverage(subject, [...keywords]) === 1)
     .flatMap((line) => getLineOrigins(line, analysis))
     .filter(

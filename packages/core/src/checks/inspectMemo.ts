@@ -83,13 +83,15 @@ function findLeftOut(
   const sourceLines = new Set(bodySentences.flatMap(({ sources }) => sources));
   // Words cannot trace a translation, so an untraced sentence of the same kind counts.
   const isTranslation = analysis.languages.length > 1;
-  const isStated = (line: NoteLine, kind: 'ask' | 'risk') =>
-    sourceLines.has(line) ||
-    bodySentences.some(
+  const isStated = (line: NoteLine, kind: 'ask' | 'risk') => {
+    if (sourceLines.has(line)) return true;
+    const keywords = [...line.keywords];
+    return bodySentences.some(
       ({ stems, sources, cues }) =>
-        getCoverage([...line.keywords], stems) >= MIN_RESTATED_COVERAGE ||
+        getCoverage(keywords, stems) >= MIN_RESTATED_COVERAGE ||
         (isTranslation && sources.length === 0 && cues.has(kind)),
     );
+  };
 
   const sentencesByFigure = groupByStatedFigure(sentences, analysis);
   const roles = getSectionRoles(memo.sections.map(({ heading }) => ({ text: heading })));

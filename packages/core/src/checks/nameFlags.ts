@@ -53,14 +53,12 @@ function collectAuthorWords(draft: Draft, analysis: NotesAnalysis): Set<string> 
 
 function isInNotes(word: string, { languages, linesByKeyword }: NotesAnalysis): boolean {
   const spellings = [word, word.replace(/s$/, ''), `${word}s`];
-  const lines = getKeywords(spellings.join(' '), languages).flatMap(
-    (stem) => linesByKeyword.get(stem) ?? [],
-  );
-  if (!isGivenName(word)) return lines.length > 0;
+  const stems = getKeywords(spellings.join(' '), languages);
+  if (!isGivenName(word)) return stems.some((stem) => linesByKeyword.has(stem));
   // "Maria" and "Mario" can share a stem, so a given name must match whole.
-  return lines.some(({ content }) =>
-    splitWords(content).some((other) => spellings.includes(other)),
-  );
+  return stems
+    .flatMap((stem) => linesByKeyword.get(stem) ?? [])
+    .some(({ content }) => splitWords(content).some((other) => spellings.includes(other)));
 }
 
 /** Whether the word at the start of `rest` is part of, say, "Single Sign-On" for the notes' "SSO". */

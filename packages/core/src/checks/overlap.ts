@@ -5,6 +5,7 @@ export const MIN_RESTATED_COVERAGE = 0.6;
 
 /** Notes abbreviate, so "rev" matches "revenu". */
 function isSameStem(left: string, right: string): boolean {
+  if (left[0] !== right[0]) return false;
   if (Math.min(left.length, right.length) < MIN_STEM_LENGTH) return left === right;
   return left.startsWith(right) || right.startsWith(left);
 }

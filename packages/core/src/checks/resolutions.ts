@@ -57,6 +57,7 @@ function repeatsCorrection(
 
 /** Whether the author has confirmed the flagged claim, or typed it as a correction. */
 export function isFlagResolved(flag: Flag, draft: Draft, analysis: NotesAnalysis): boolean {
+  if (draft.resolutions.length === 0) return false;
   const claim = getFlagClaim(flag, draft);
   return draft.resolutions.some((resolution) => {
     if (resolution.action !== 'confirm') {
@@ -70,6 +71,7 @@ export function isFlagResolved(flag: Flag, draft: Draft, analysis: NotesAnalysis
 
 /** Applies earlier corrections to the open flags of `memo`. Returns `memo` when none applies. */
 export function applyCorrections(memo: CheckedMemo, analysis: NotesAnalysis): MemoContent {
+  if (memo.resolutions.length === 0) return memo;
   let content: MemoContent = memo;
   const editStarts = new Map<number | null, number>();
   const getStart = ({ location }: Flag) => location?.start ?? 0;

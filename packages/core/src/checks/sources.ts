@@ -1,7 +1,6 @@
 import { guardFigures, type FigureResult } from '../figures';
 import { analyzeNotes, type CueKind, type NoteLine, type NotesAnalysis } from '../notes';
 import { collectCueKinds, matchCues } from '../notes/cues';
-import { groupBy } from '../notes/groupBy';
 import { MIN_STEM_LENGTH, selectKeywords } from '../notes/keywords';
 import { findSpanAt } from '../notes/spans';
 import { splitWords } from '../notes/words';
@@ -12,6 +11,14 @@ interface Term {
   lines: readonly NoteLine[];
   weight: number;
   isFigure: boolean;
+}
+
+/** What one line shares with a sentence. */
+interface Overlap {
+  line: NoteLine;
+  stemCount: number;
+  hasFigure: boolean;
+  weight: number;
 }
 
 export interface SentenceTrace {
@@ -38,7 +45,21 @@ function createTerm(lines: readonly NoteLine[], isFigure: boolean): Term {
   return { lines, isFigure, weight: (isFigure ? FIGURE_WEIGHT : 1) / Math.log2(1 + lines.length) };
 }
 
-/** Picks the line that explains most of the sentence, then repeats for the rest.  */
+function sumOverlaps(terms: readonly Term[]): Iterable<Overlap> {
+  const overlaps = new Map<NoteLine, Overlap>();
+  for (const { lines, weight, isFigure } of terms) {
+    for (const line of lines) {
+      const overlap = overlaps.get(line) ?? { line, stemCount: 0, hasFigure: false, weight: 0 };
+      overlaps.set(line, overlap);
+      overlap.weight += weight;
+      if (isFigure) overlap.hasFigure = true;
+      else overlap.stemCount += 1;
+    }
+  }
+  return overlaps.values();
+}
+
+/** Picks the line that explains most of the sentence, then repeats for the rest. */
 export function traceSentence(
   sentence: string,
   figures: readonly FigureResult[],
@@ -57,13 +78,12 @@ export function traceSentence(
 
   const sourceLines: NoteLine[] = [];
   while (sourceLines.length < MAX_SOURCE_COUNT) {
-    let best: { line: NoteLine; sharedTerms: Term[]; score: number } | undefined;
-    for (const [line, sharedTerms] of groupBy(terms, (term) => term.lines)) {
-      const stemCount = sharedTerms.filter((term) => !term.isFigure).length;
+    let best: { line: NoteLine; score: number } | undefined;
+    for (const { line, stemCount, hasFigure, weight } of sumOverlaps(terms)) {
       const lineCoverage = stemCount / (line.keywords.size || 1);
       const coversSentence = stemCount >= stems.length * MIN_SENTENCE_COVERAGE;
       const isRelated =
-        stemCount < sharedTerms.length ||
+        hasFigure ||
         (stemCount > 1
           ? coversSentence || lineCoverage >= MIN_LINE_COVERAGE
           : coversSentence && sourceLines.length === 0);
@@ -72,14 +92,13 @@ export function traceSentence(
         lineCoverage +
         Number(line.cues.has('negation') === cues.has('negation')) +
         Number(sentence.startsWith(line.content));
-      const score =
-        sharedTerms.reduce((sum, { weight }) => sum + weight, 0) + agreement * TIE_BREAK_WEIGHT;
-      if (!best || score > best.score) best = { line, sharedTerms, score };
+      const score = weight + agreement * TIE_BREAK_WEIGHT;
+      if (!best || score > best.score) best = { line, score };
     }
     if (!best) break;
-    const { line, sharedTerms } = best;
+    const { line } = best;
     sourceLines.push(line);
-    terms = terms.filter((term) => !sharedTerms.includes(term));
+    terms = terms.filter((term) => !term.lines.includes(line));
   }
   return { stems, cues, sources: sourceLines };
 }

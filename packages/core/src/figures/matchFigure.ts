@@ -1,5 +1,6 @@
 import { LANGUAGE_PACKS } from '../languages';
 import { getKeywords } from '../notes/keywords';
+import { memoizeByLanguages } from '../notes/memoize';
 import type { Language } from '../records';
 import { parseWordTable } from '../text/wordLists';
 import type { ParsedFigure } from './figure';
@@ -36,10 +37,12 @@ function reversesBound(source: ParsedFigure, figure: ParsedFigure): boolean {
   return directions.includes('above') && directions.includes('below');
 }
 
+const getRateStems = memoizeByLanguages((_, languages) =>
+  languages.flatMap((language) => parseWordTable(LANGUAGE_PACKS[language].figures.tables.rateStem)),
+);
+
 function mentionsRate(sentence: string, rate: string, languages: readonly Language[]): boolean {
-  const stems = languages
-    .flatMap((language) => parseWordTable(LANGUAGE_PACKS[language].figures.tables.rateStem))
-    .filter(({ value }) => value === rate);
+  const stems = getRateStems(languages).filter(({ value }) => value === rate);
   const stream = new TokenStream(sentence, getVocabulary(languages));
   return stream.tokens.some(
     ({ text }, index) =>

@@ -20,7 +20,8 @@ export function findSpanAt<Span extends Range>(
   spans: readonly Span[],
   offset: number,
 ): Span | undefined {
-  const span = spans[findFirstIndexFrom(spans, offset + 1) - 1];
+  const nextIndex = findFirstIndexFrom(spans, offset + 1);
+  const span = nextIndex > 0 ? spans[nextIndex - 1] : undefined;
   return span && offset < span.end ? span : undefined;
 }
 

@@ -1,10 +1,10 @@
 import type { Language } from '../records';
-import { foldText, splitSentences, type TextSpan } from '../text';
+import { splitSentences, type TextSpan } from '../text';
 import { matchSpans, sliceSpan } from '../text/textSpan';
 import { matchCues, type CueKind } from './cues';
 import { LETTER_OR_DIGIT } from './markup';
 import { isInsideSpan, type Range } from './spans';
-import { getLinkWords, splitWords } from './words';
+import { foldWord, getLinkWords, splitWords } from './words';
 
 const MAX_LINE_LENGTH = 300;
 const TOKEN = new RegExp(String.raw`\(?https?://\S+|\S{1,${MAX_LINE_LENGTH}}`, 'gi');
@@ -37,7 +37,7 @@ const BREAK_SCORES = { forbidden: 0, afterLinkWord: 1, word: 2, punctuation: 3, 
 
 /** Scores a line break before each token. */
 function scoreBreaks(tokens: readonly TextSpan[], options: SplitOptions): number[] {
-  const words = foldText(tokens.map(({ text }) => text).join(' ')).split(' ');
+  const words = tokens.map(({ text }) => foldWord(text));
   const linkWords = getLinkWords(options.languages);
   const clauseStarts = new Set(
     matchCues(words, options.languages)
@@ -97,5 +97,6 @@ export function splitLines(paragraph: string, options: SplitOptions): TextSpan[]
       sentences.push(sentence);
     }
   }
+  if (paragraph.length <= MIN_DICTATION_LENGTH) return sentences;
   return sentences.flatMap((sentence) => splitLongSentence(paragraph, sentence, options));
 }

@@ -1,12 +1,14 @@
 import type { CueLexicon } from '../languages/schema/cues';
 import type { Language } from '../records';
 import { foldText } from '../text';
-import { memoizeByLanguages } from './memoize';
+import { memoizeByLanguages, memoizeByWord } from './memoize';
 
 /** Explicit ranges of folded letters, which match faster than `\p{L}`. */
 const WORD = /[\da-z\u00df-\u00f6\u00f8-\u1fff\u3040-\ud7ff]+/g;
 
 const MAX_LINK_WORD_LENGTH = 12;
+
+export const foldWord = memoizeByWord(foldText);
 
 /** The folded runs of letters and digits in `text`. */
 export function splitWords(text: string): string[] {

@@ -1,5 +1,5 @@
 import { getSentenceWords } from './sentenceWords';
-import { sliceSpan, type TextSpan } from './textSpan';
+import type { TextSpan } from './textSpan';
 
 const BOUNDARY = /[\n\r\u2028\u2029]|[.!?…]["'”’»)\]*_]{0,4}(?=[^\S\n\r])/g;
 const CONTEXT_LENGTH = 24;

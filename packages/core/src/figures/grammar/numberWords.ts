@@ -13,7 +13,7 @@ interface Sum {
 }
 
 /** The values in one word or phrase, with `AND` for a conjunction. */
-interface NumberWord extends Omit<Match, 'value'> {
+interface NumberWord extends Pick<Match, 'next' | 'doubt'> {
   values: number[];
 }
 
@@ -43,7 +43,8 @@ function readNumberWord(stream: TokenStream, index: number, isFirst: boolean): N
   const cardinal = stream.matchTerm(index, 'cardinal');
   // The "a" of "twenty a day" adds nothing to the number.
   if (cardinal && !isFirst && cardinal.doubt && text.length === 1) return null;
-  if (cardinal) return { ...cardinal, values: [Number(cardinal.value)] };
+  if (cardinal)
+    return { values: [Number(cardinal.value)], next: cardinal.next, doubt: cardinal.doubt };
   const values = splitCompound(stream, text);
   if (values) return { values, next: index + 1 };
   if (isFirst) return null;

@@ -4,6 +4,7 @@ import { readAmount, type Amount } from './amount';
 import { formatDateKey, readDate } from './date';
 import { formatIdentifierKey, readDigitChain, readIdentifier } from './identifier';
 import { readOrdinal, readSmallInteger } from './number';
+import { splitCompound } from './numberWords';
 import { readPeriod } from './period';
 import { readRange, readRatio } from './range';
 import { formatTimeKey, readTime } from './time';
@@ -116,8 +117,20 @@ const READERS = [
   readIdentifier,
 ];
 
+/** Whether the token is a free-standing word that the grammar does not know, as most tokens are. */
+export function isOrdinaryWord(stream: TokenStream, index: number): boolean {
+  const token = stream.tokens[index];
+  return (
+    token?.type === 'word' &&
+    !stream.termsByToken[index] &&
+    stream.tokens[index + 1]?.gap !== 'none' &&
+    !splitCompound(stream, token.text)
+  );
+}
+
 /** Reads the figure that begins at token `first`. A figure never ends inside a word. */
 export function readFigure(stream: TokenStream, first: number): ParsedFigure | null {
+  if (isOrdinaryWord(stream, first)) return null;
   for (const reader of READERS) {
     const figure = reader(stream, first);
     if (

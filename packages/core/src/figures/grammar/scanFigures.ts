@@ -3,13 +3,27 @@ import type { Bound, ParsedFigure } from '../figure';
 import { readRate } from './amountSuffix';
 import { readOrdinal } from './number';
 import { readNumberWords, splitCompound } from './numberWords';
-import { readFigure } from './readFigure';
+import { isOrdinaryWord, readFigure } from './readFigure';
 import type { Token } from './tokenize';
 import { TokenStream } from './tokenStream';
-import { getVocabulary } from './vocabulary';
+import { getVocabulary, type Role } from './vocabulary';
 
 const NOUN_STEM_LENGTH = 5;
 const NEGATION_DISTANCES = [1, 2, 3];
+const OPENING_ROLES = new Set<Role>([
+  'cardinal',
+  'ordinal',
+  'fraction',
+  'magnitude',
+  'currency',
+  'month',
+  'weekday',
+  'period',
+  'bound',
+  'minus',
+  'rangeBetween',
+  'clockPrefix',
+]);
 
 interface ScanResult {
   /** In text order, without overlaps. None crosses a line break. */
@@ -18,20 +32,31 @@ interface ScanResult {
   wrappedFigures: ParsedFigure[];
 }
 
+function beginsOpeningTerm(stream: TokenStream, index: number): boolean {
+  const termsByRole = stream.termsByToken[index];
+  if (!termsByRole) return false;
+  // The readers decide on a partial term that touches the next token ("-5") or ends its line.
+  const { gap } = stream.getToken(index + 1);
+  const allowsPartialTerm = gap === 'none' || gap === 'lineBreak';
+  for (const role of termsByRole.keys()) {
+    if (OPENING_ROLES.has(role) && (allowsPartialTerm || stream.matchTerm(index, role)))
+      return true;
+  }
+  return false;
+}
+
 /** A fast filter that keeps the readers off most words. */
 function canBeginFigure(stream: TokenStream, index: number): boolean {
   const { type, text } = stream.getToken(index);
   if (type === 'number' || type === 'url' || text === '(') return true;
   // "A week" and "a dozen" are figures, and "a plan" is not.
-  const next = stream.getToken(index + 1);
-  if (text.length === 1 && next.type === 'word' && !stream.termsByToken[index + 1]) {
-    return stream.skipTerm(index, 'cardinal') > index + 1;
-  }
-  const { openingWords, compoundPatterns } = stream.vocabulary;
-  if (stream.termsByToken[index] && openingWords.has(text)) return true;
-  if (next.gap === 'none' && stream.continuesWord(index + 1)) return true;
-  const isCompound = compoundPatterns.length > 0 && splitCompound(stream, text) !== null;
-  return isCompound && readNumberWords(stream, index) !== null;
+  const isLetterBeforeUnknownWord =
+    text.length === 1 &&
+    stream.getToken(index + 1).type === 'word' &&
+    !stream.termsByToken[index + 1];
+  if (isLetterBeforeUnknownWord) return stream.skipTerm(index, 'cardinal') > index + 1;
+  if (beginsOpeningTerm(stream, index) || stream.continuesWord(index + 1)) return true;
+  return splitCompound(stream, text) !== null && readNumberWords(stream, index) !== null;
 }
 
 function readBound(stream: TokenStream, index: number): (Bound & { next: number }) | null {
@@ -89,6 +114,10 @@ export function scanFigures(text: string, languages: readonly Language[]): ScanR
 
   let index = 0;
   for (let token = stream.tokens[0]; token; token = stream.tokens[index]) {
+    if (isOrdinaryWord(stream, index)) {
+      index += 1;
+      continue;
+    }
     stream.lastVisibleLine = token.line;
     const idiom = stream.matchTerm(index, 'idiom');
     if (idiom && !stream.continuesWord(idiom.next)) {

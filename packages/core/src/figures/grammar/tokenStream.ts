@@ -70,8 +70,8 @@ export class TokenStream {
 
   /** Matches the longest term with `role`, and its dot unless that dot ends the sentence. */
   matchTerm(index: number, role: Role): Match | null {
-    const terms = index < 0 ? undefined : this.termsByToken[index];
-    const term = terms?.get(role)?.find((candidate) => this.hasTokens(index, candidate));
+    const terms = index < 0 ? undefined : this.termsByToken[index]?.get(role);
+    const term = terms && this.findTerm(index, terms);
     if (!term) return null;
     const next = index + term.tokens.length;
     const hasDot =
@@ -88,11 +88,12 @@ export class TokenStream {
     return { text, start, end, kind, key, next };
   }
 
-  private hasTokens(index: number, term: Term): boolean {
-    if (term.tokens.length === 1) return this.getToken(index) !== NO_TOKEN;
-    return term.tokens.every((expected, offset) => {
-      const token = this.getToken(index + offset);
-      return token.text === expected.text && (expected.gap !== 'none' || token.gap === 'none');
-    });
+  private findTerm(index: number, terms: Term[]): Term | undefined {
+    return terms.find(({ tokens }) =>
+      tokens.every((expected, offset) => {
+        const token = this.getToken(index + offset);
+        return token.text === expected.text && (expected.gap !== 'none' || token.gap === 'none');
+      }),
+    );
   }
 }

@@ -1,3 +1,4 @@
+import { memoizeByWord } from '../../notes/memoize';
 import { matchSpans } from '../../text/textSpan';
 
 export interface Token {
@@ -22,25 +23,16 @@ const COMMA_LIST_ITEM = /\d+|,/g;
 const ISO_TIME_SEPARATOR = /^-\d\dT\d\d:$/;
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/g;
 
-function getTokenType(raw: string): Token['type'] {
-  // Most tokens start with an ASCII letter, and need no regex.
-  const initial = raw.charAt(0);
-  if ((initial >= 'a' && initial <= 'z') || (initial >= 'A' && initial <= 'Z')) {
-    return initial === 'h' && raw.includes('://') ? 'url' : 'word';
-  }
-  if (NUMBER_START.test(raw)) return 'number';
-  return WORD_START.test(raw) ? 'word' : 'symbol';
-}
-
-function normalizeSymbol(symbol: string): string {
-  if (symbol === '’') return "'";
-  return DASH.test(symbol) ? '-' : symbol;
-}
+const classifyToken = memoizeByWord((raw): Pick<Token, 'type' | 'text'> => {
+  if (raw.includes('://')) return { type: 'url', text: raw };
+  if (WORD_START.test(raw)) return { type: 'word', text: raw.normalize().toLowerCase() };
+  if (NUMBER_START.test(raw)) return { type: 'number', text: raw };
+  return { type: 'symbol', text: raw.replace('’', "'").replace(DASH, '-') };
+});
 
 /** Splits `text` into tokens. The hyphen of "9-month" or "twenty-five" is a gap, not a token. */
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
-  const isComposed = text === text.normalize();
   let line = 0;
   let previousEnd = 0;
 
@@ -70,17 +62,13 @@ export function tokenize(text: string): Token[] {
     const start = text.indexOf(raw, end);
     end = start + raw.length;
     if (raw === 'T' && ISO_TIME_SEPARATOR.test(text.slice(start - 3, start + 4))) continue;
-    const type = getTokenType(raw);
-    if (type === 'word') {
-      addToken(type, (isComposed ? raw : raw.normalize()).toLowerCase(), start, end);
-    } else if (type === 'symbol') {
-      addToken(type, normalizeSymbol(raw), start, end);
-    } else if (COMMA_LIST.test(raw) && !COMMA_GROUPS.test(raw)) {
+    const { type, text: tokenText } = classifyToken(raw);
+    if (type === 'number' && COMMA_LIST.test(raw) && !COMMA_GROUPS.test(raw)) {
       for (const item of matchSpans({ text: raw, start, end }, COMMA_LIST_ITEM)) {
         addToken(item.text === ',' ? 'symbol' : 'number', item.text, item.start, item.end);
       }
     } else {
-      addToken(type, raw, start, end);
+      addToken(type, tokenText, start, end);
     }
   }
   return tokens;

@@ -30,27 +30,11 @@ export interface Vocabulary {
   lexicon: FigureLexicon;
   /** Terms by the text of their first token. */
   terms: ReadonlyMap<string, TermsByRole>;
-  /** The first tokens of the terms that can begin a figure. */
-  openingWords: ReadonlySet<string>;
   /** One pattern a language. Each splits a compound number word into its morphemes. */
   compoundPatterns: RegExp[];
 }
 
 const MIN_UNLISTED_LENGTH = 4;
-const OPENING_ROLES = new Set<Role>([
-  'cardinal',
-  'ordinal',
-  'fraction',
-  'magnitude',
-  'currency',
-  'month',
-  'weekday',
-  'period',
-  'bound',
-  'minus',
-  'rangeBetween',
-  'clockPrefix',
-]);
 
 function buildTerms(tables: WordSource, lists: WordSource, lexicon?: FigureLexicon): Term[] {
   const articles = parseWordList(lexicon?.articles);
@@ -128,10 +112,6 @@ function listForeignTerms(primary: Language, secondary: Language[]): Term[] {
   ];
 }
 
-function getFirstWord({ tokens }: Term): string {
-  return tokens[0]?.text ?? '';
-}
-
 function buildVocabulary([primary = 'en', ...secondary]: Language[]): Vocabulary {
   const allTerms = [
     ...getLanguageTerms(primary),
@@ -139,14 +119,13 @@ function buildVocabulary([primary = 'en', ...secondary]: Language[]): Vocabulary
     ...listForeignTerms(primary, secondary),
   ].sort((left, right) => right.tokens.length - left.tokens.length);
   const terms = new Map<string, TermsByRole>();
-  groupBy(allTerms, (term) => [getFirstWord(term)]).forEach((wordTerms, word) => {
+  groupBy(allTerms, (term) => [term.tokens[0]?.text ?? '']).forEach((wordTerms, word) => {
     const termsByRole = groupBy(wordTerms, ({ role }) => [role]);
     terms.set(word, termsByRole);
   });
   return {
     lexicon: LANGUAGE_PACKS[primary].figures,
     terms,
-    openingWords: new Set(allTerms.filter(({ role }) => OPENING_ROLES.has(role)).map(getFirstWord)),
     compoundPatterns: [primary, ...secondary]
       .filter((language) => LANGUAGE_PACKS[language].figures.hasCompoundNumbers)
       .map(buildCompoundPattern),
