@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, FixedScreen, IconButton } from '@/components/common';
 import { HeaderActions } from '@/components/HeaderActions';
 import { LayoutTemplate, Plus, Settings } from '@/components/icons';
@@ -42,6 +43,7 @@ function Library() {
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const createDraft = useAppStore('library', (state) => state.createDraft);
+  const isSearching = useKeyboardState((state) => state.isVisible);
   // A new memo resets the filters and the scroll position, which could otherwise hide it.
   const [newestDraftId, setNewestDraftId] = useState<string | null>(null);
 
@@ -52,7 +54,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   }
 
   return (
-    <FixedScreen footer={<Button icon={Plus} label="New memo" onPress={startMemo} />}>
+    <FixedScreen
+      footer={!isSearching && <Button icon={Plus} label="New memo" onPress={startMemo} />}
+    >
       <HeaderActions>
         <IconButton
           icon={LayoutTemplate}

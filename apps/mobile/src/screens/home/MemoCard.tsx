@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText, Tag, Touchable } from '@/components/common';
 import { formatTime } from '@/components/dateLabels';
 import { getFormatAppearance } from '@/components/formatAppearance';
-import { getLanguageName } from '@/components/LanguageSheet';
+import { getLanguageName } from '@/components/languageOptions';
 import { createThemedStyles, RADIUS, SPACE } from '@/theme';
 
 const STATUS_TAGS = {
@@ -38,7 +38,7 @@ export function MemoCard({ memo, onOpen, onDelete }: MemoCardProps) {
           <AppText variant="cardTitle" numberOfLines={2} style={styles.title}>
             {memo.title}
           </AppText>
-          <AppText variant="hint" hue="grey">
+          <AppText variant="hint" hue="grey" style={styles.time}>
             {time}
           </AppText>
         </View>
@@ -62,6 +62,7 @@ const useStyles = createThemedStyles((palette) => ({
   card: { borderRadius: RADIUS.card, backgroundColor: palette.card },
   content: { gap: SPACE.xs, padding: SPACE.md },
   titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
+  time: { flexShrink: 0 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, marginTop: SPACE.xs },
 }));

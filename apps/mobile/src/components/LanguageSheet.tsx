@@ -1,1 +1,0 @@
-export { getLanguageName } from './languageOptions';
