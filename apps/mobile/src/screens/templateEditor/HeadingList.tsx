@@ -1,5 +1,5 @@
 import { MAX_HEADING_COUNT } from '@preread/core/templates';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { Button, Section } from '@/components/common';
 import { Plus } from '@/components/icons';
