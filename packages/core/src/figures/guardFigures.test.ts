@@ -265,3 +265,21 @@ test.each([
 ])('leaves a supported or idiomatic magnitude unchanged (%s): %s', (language, notes, text) => {
   expect(runGuard(language, notes, text)).toEqual({ text, flags: [] });
 });
+
+test.each([
+  'revenue <b>4.2M</b>',
+  '<td class="total">4.2M</td> revenue',
+  'revenue 3.9M > 4.2M',
+  'revenue 3.9M>4.2M',
+  'costs 3M < 4.2M revenue',
+  '~~3.9M~~ 4.2M revenue',
+])('adds no bound from markup or from a comparison: %s', (notes) => {
+  expect(runGuard('en', notes, 'Revenue is 4.2M.').text).toBe('Revenue is 4.2M.');
+});
+
+test.each(['revenue Q3 >4.2M', '- >4.2M revenue', 'revenue > 4.2M'])(
+  'restores the bound in %s',
+  (notes) => {
+    expect(runGuard('en', notes, 'Revenue is 4.2M.').text).toBe('Revenue is >4.2M.');
+  },
+);

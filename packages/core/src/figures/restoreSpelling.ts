@@ -15,8 +15,8 @@ const TAKES_NO_ARTICLE = /^(?:\p{L}+ ?\d|\d+(?![\d\p{Ll}]))/u;
 
 /** Letter case, the kind of space and an abbreviation's final dot make no difference. */
 export function isSameSpelling(left: string, right: string): boolean {
-  const normalize = (text: string) => foldText(text).replace(/\.$/, '');
-  return left === right || normalize(left) === normalize(right);
+  const normalizeSpelling = (text: string) => foldText(text).replace(/\.$/, '');
+  return left === right || normalizeSpelling(left) === normalizeSpelling(right);
 }
 
 /** "9 Monate", "9 Monaten" and "9 weitere Monate" differ only as grammar requires. */

@@ -1,6 +1,7 @@
 import type { Language } from '../../records';
-import type { Bound, ParsedFigure } from '../figure';
+import type { ParsedFigure } from '../figure';
 import { readRate } from './amountSuffix';
+import { readBound } from './bound';
 import { readOrdinal } from './number';
 import { readNumberWords, splitCompound } from './numberWords';
 import { isOrdinaryWord, readFigure } from './readFigure';
@@ -9,7 +10,6 @@ import { TokenStream } from './tokenStream';
 import { getVocabulary, type Role } from './vocabulary';
 
 const NOUN_STEM_LENGTH = 5;
-const NEGATION_DISTANCES = [1, 2, 3];
 const OPENING_ROLES = new Set<Role>([
   'cardinal',
   'ordinal',
@@ -57,22 +57,6 @@ function canBeginFigure(stream: TokenStream, index: number): boolean {
   if (isLetterBeforeUnknownWord) return stream.skipTerm(index, 'cardinal') > index + 1;
   if (beginsOpeningTerm(stream, index) || stream.continuesWord(index + 1)) return true;
   return splitCompound(stream, text) !== null && readNumberWords(stream, index) !== null;
-}
-
-function readBound(stream: TokenStream, index: number): (Bound & { next: number }) | null {
-  const match = stream.matchTerm(index, 'bound');
-  if (!match) return null;
-  const { type, text, gap } = stream.getToken(index);
-  // "C4" is a name, although "c. 4" is an approximation.
-  if (text.length === 1 && stream.continuesWord(index + 1)) return null;
-  // ">" also marks a Markdown quote and ends an arrow.
-  const isQuote = gap === 'lineBreak' && !stream.isAttached(match.next);
-  const isUncertain =
-    (text === '>' && (isQuote || /[-=>\d]$/.test(stream.getToken(index - 1).text))) ||
-    NEGATION_DISTANCES.some((distance) => stream.matchTerm(index - distance, 'negation'));
-  if (isUncertain) return { direction: 'about', symbol: null, next: match.next };
-  const symbol = type === 'symbol' ? stream.getSpan(index, match.next).text : null;
-  return { direction: match.value, symbol, next: match.next };
 }
 
 function isLineHyphen(tokens: Token[], index: number): boolean {
@@ -128,7 +112,7 @@ export function scanFigures(text: string, languages: readonly Language[]): ScanR
       index += 1;
       continue;
     }
-    const bound = readBound(stream, index);
+    const bound = readBound(stream, index, result.figures.at(-1)?.next === index);
     const first = bound?.next ?? index;
     const figure = readFigure(stream, first);
     if (figure) {
