@@ -10,7 +10,7 @@ const VOCABULARY = {
   attendance: ATTENDANCE,
   procedure: `${ATTENDANCE} agenda minutes_(were|of|are|by) minuted meeting_(was|took) happy_new
     hope_everyone jump_right ask(s|ed)_(if|how|whether|about) this_call the_floor wrap_up
-    talk(ing)?_about other_business fait_a domicilie
+    talk(ing)?_about other_business board_prep meeting_notes ^notes_from fait_a domicilie
     dagsorden referent referat ordstyrer dirigent velkom justerare motet_(oppn|avslut)
     protokoll dagordning tagesordnung beschlussfahig ordre_du_jour proces-verbal convoca presidee
     seance orden_del_dia se_(celebra|levanta|cierra) ordine_del_giorno verbale presidenza notulen

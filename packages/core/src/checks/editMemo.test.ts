@@ -19,10 +19,10 @@ function editBody(memo, body) {
 }
 
 describe('confirming a flag', () => {
-  const confirm = (body) => answerFirstFlag(body, { action: 'confirm' });
+  const confirmFlag = (body) => answerFirstFlag(body, { action: 'confirm' });
 
   it('closes it and keeps the text', () => {
-    expect(confirm('Churn was 12%.')).toMatchObject({
+    expect(confirmFlag('Churn was 12%.')).toMatchObject({
       flags: [],
       sections: [{ body: 'Churn was 12%.' }],
     });
@@ -34,11 +34,13 @@ describe('confirming a flag', () => {
     ['The launch moves to Q2.', 'The launch has been rescheduled to Q2.'],
     ['Someone must call the bank.', 'The bank must be called.'],
   ])('holds when %j is refined to %j', (body, refinedBody) => {
-    expect(checkBody(NOTES, refinedBody, { previous: confirm(body) }).flags).toEqual([]);
+    expect(checkBody(NOTES, refinedBody, { previous: confirmFlag(body) }).flags).toEqual([]);
   });
 
   it('holds through a version that omits the claim', () => {
-    const halved = checkBody(NOTES, 'Revenue was 4.2M.', { previous: confirm('Churn was 12%.') });
+    const halved = checkBody(NOTES, 'Revenue was 4.2M.', {
+      previous: confirmFlag('Churn was 12%.'),
+    });
     expect(checkBody(NOTES, 'Churn was 12%.', { previous: halved }).flags).toEqual([]);
   });
 
@@ -47,19 +49,21 @@ describe('confirming a flag', () => {
     ['Customer churn was 12%.', 'Customer growth was 12%.'],
     ['Enterprise customer churn was 12%.', 'Enterprise customer margin was 12%.'],
   ])('of %j does not cover %j', (body, otherBody) => {
-    expect(listFlags(checkBody(NOTES, otherBody, { previous: confirm(body) }))).toEqual([
+    expect(listFlags(checkBody(NOTES, otherBody, { previous: confirmFlag(body) }))).toEqual([
       ['12%', NOT_FOUND],
     ]);
   });
 
   it('leaves the same digits later in the sentence flagged', () => {
-    expect(confirm('Churn was 12% and margin was 12%.').flags).toMatchObject([
+    expect(confirmFlag('Churn was 12% and margin was 12%.').flags).toMatchObject([
       { location: { start: 29 } },
     ]);
   });
 
   it('makes the figure a source for an answer', () => {
-    expect(checkText('Churn is 12%.', NOTES, 'en', confirm('Churn was 12%.')).flags).toEqual([]);
+    expect(checkText('Churn is 12%.', NOTES, 'en', confirmFlag('Churn was 12%.')).flags).toEqual(
+      [],
+    );
   });
 
   it('closes a model flag that the model raises again in other words', () => {
@@ -74,25 +78,25 @@ describe('confirming a flag', () => {
 });
 
 describe('correcting a flag', () => {
-  const correct = (body, correction, options) =>
+  const correctFlag = (body, correction, options) =>
     answerFirstFlag(body, { action: 'correct', correction }, options);
 
   it('replaces the text and raises no new flag', () => {
-    expect(correct('Churn was 12%.', '9%')).toMatchObject({
+    expect(correctFlag('Churn was 12%.', '9%')).toMatchObject({
       flags: [],
       sections: [{ body: 'Churn was 9%.' }],
     });
   });
 
   it('corrects the same claim elsewhere in the memo', () => {
-    expect(correct('Churn was 12%.', '9%', { title: 'Churn at 12%' })).toMatchObject({
+    expect(correctFlag('Churn was 12%.', '9%', { title: 'Churn at 12%' })).toMatchObject({
       title: 'Churn at 9%',
       sections: [{ body: 'Churn was 9%.' }],
     });
   });
 
   it('leaves the other flags of the sentence open', () => {
-    expect(listFlags(correct('Churn was 12%, says Okonkwo.', '9%'))).toEqual([
+    expect(listFlags(correctFlag('Churn was 12%, says Okonkwo.', '9%'))).toEqual([
       ['Okonkwo', FLAG_REASONS.unknownName],
     ]);
   });
@@ -100,13 +104,15 @@ describe('correcting a flag', () => {
   it.each(['Churn reached 12%.', 'Churn reached 9%.'])(
     'holds when the model later writes %j',
     (body) => {
-      const memo = checkBody(NOTES, body, { previous: correct('Churn was 12%.', '9%') });
+      const memo = checkBody(NOTES, body, { previous: correctFlag('Churn was 12%.', '9%') });
       expect(memo).toMatchObject({ flags: [], sections: [{ body: 'Churn reached 9%.' }] });
     },
   );
 
   it('does not change the same digits in another claim', () => {
-    const memo = checkBody(NOTES, 'Margin was 12%.', { previous: correct('Churn was 12%.', '9%') });
+    const memo = checkBody(NOTES, 'Margin was 12%.', {
+      previous: correctFlag('Churn was 12%.', '9%'),
+    });
     expect(listFlags(memo)).toEqual([['12%', NOT_FOUND]]);
   });
 
@@ -114,7 +120,7 @@ describe('correcting a flag', () => {
     ['The bank must be called.', 'Okonkwo calls the bank.'],
     ['The bank will be called by Okonkwo.', 'The bank will be called by Okonkwo.'],
   ])('keeps an owner when the model later writes %j', (body, expected) => {
-    const previous = correct('Someone must call the bank.', 'Okonkwo calls the bank.');
+    const previous = correctFlag('Someone must call the bank.', 'Okonkwo calls the bank.');
     expect(checkBody(NOTES, body, { previous })).toMatchObject({
       flags: [],
       sections: [{ body: expected }],
@@ -130,24 +136,27 @@ describe('correcting a flag', () => {
 });
 
 describe('removing a flagged sentence', () => {
-  const remove = (body, options) => answerFirstFlag(body, { action: 'remove' }, options);
+  const removeFlaggedSentence = (body, options) =>
+    answerFirstFlag(body, { action: 'remove' }, options);
 
   it('keeps its neighbours and updates the word count', () => {
-    expect(remove('Revenue was 4.2M. Churn was 12%. Margin is flat.')).toMatchObject({
-      sections: [{ body: 'Revenue was 4.2M. Margin is flat.' }],
-      flags: [],
-      wordCount: 7,
-    });
-  });
-
-  it('removes only the flagged words from a title', () => {
-    expect(remove('Margin is flat.', { title: 'Churn up 12% this year' }).title).toBe(
-      'Churn up this year',
+    expect(removeFlaggedSentence('Revenue was 4.2M. Churn was 12%. Margin is flat.')).toMatchObject(
+      {
+        sections: [{ body: 'Revenue was 4.2M. Margin is flat.' }],
+        flags: [],
+        wordCount: 7,
+      },
     );
   });
 
+  it('removes only the flagged words from a title', () => {
+    expect(
+      removeFlaggedSentence('Margin is flat.', { title: 'Churn up 12% this year' }).title,
+    ).toBe('Churn up this year');
+  });
+
   it('flags the claim when it returns without the flag that the model raised', () => {
-    const previous = remove('Revenue was 4.2M. The launch is late.', {
+    const previous = removeFlaggedSentence('Revenue was 4.2M. The launch is late.', {
       modelFlags: [{ text: 'The launch is late', reason: 'Unclear' }],
     });
     expect(listFlags(checkBody(NOTES, 'The product launch is late.', { previous }))).toEqual([
@@ -157,8 +166,9 @@ describe('removing a flagged sentence', () => {
 
   it('lets the true part of the sentence return', () => {
     expect(
-      checkBody(NOTES, 'Revenue was 4.2M.', { previous: remove('Revenue was 4.2M, up 12%.') })
-        .flags,
+      checkBody(NOTES, 'Revenue was 4.2M.', {
+        previous: removeFlaggedSentence('Revenue was 4.2M, up 12%.'),
+      }).flags,
     ).toEqual([]);
   });
 });

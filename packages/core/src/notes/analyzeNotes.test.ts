@@ -123,7 +123,7 @@ describe('the way that notes were saved', () => {
     ...SAMPLE_NOTES,
     ...[WRAPPED_NOTES, TRANSCRIPT, DICTATION].map((notes) => ({ notes, language: 'en' })),
   ];
-  const summarize = (notes, language) =>
+  const summarizeLines = (notes, language) =>
     getLines(notes, language).map(({ content, heading, speaker, cues, figures, importance }) => ({
       text: foldText(`${heading} ${speaker} ${content}`),
       cues,
@@ -139,7 +139,7 @@ describe('the way that notes were saved', () => {
     ['upper case', (notes) => notes.toUpperCase()],
   ])('makes no difference: %s', (_, transform) => {
     for (const { notes, language } of samples) {
-      expect(summarize(transform(notes), language)).toEqual(summarize(notes, language));
+      expect(summarizeLines(transform(notes), language)).toEqual(summarizeLines(notes, language));
     }
   });
 });

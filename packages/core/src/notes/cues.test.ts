@@ -44,3 +44,21 @@ describe('getKeywords', () => {
     expect(getKeywords(text, [language])).toEqual(getKeywords(otherText, [language]));
   });
 });
+
+test.each([
+  ['en', 'need board ok on a 2M bridge', 'ask'],
+  ['no', 'trenger klarsignal innen fredag', 'ask'],
+  ['de', 'Beschluss nötig bis Freitag', 'ask'],
+  ['en', 'FX could hit margin by 2pp', 'risk'],
+  ['de', 'größter Kunde könnte abspringen', 'risk'],
+])('a pair of cues makes a third (%s): %s', (language, text, expectedKind) => {
+  expect(findCues(text, [language])).toContain(expectedKind);
+});
+
+test.each([
+  ['no consent is needed', 'ask'],
+  ['the consent came on Monday', 'ask'],
+  ['they could not cancel the contract', 'risk'],
+])('a negated or incomplete pair makes no cue: %s', (text, kind) => {
+  expect(findCues(text, ['en'])).not.toContain(kind);
+});

@@ -23,6 +23,12 @@ interface WordPattern {
 const KEY_LENGTH = 3;
 /** A negation at most this many words before a risk denies it: "no sign of data loss". */
 const NEGATION_REACH = 3;
+/** Two cues that make a third, in either order: "need the board's consent", "could sue". */
+const CUE_PAIRS = [
+  { kind: 'ask', parts: ['need', 'consent'] },
+  { kind: 'risk', parts: ['possibility', 'harm'] },
+] as const;
+const MAX_PAIR_DISTANCE = 6;
 
 function parseWordPattern(entry: string): WordPattern {
   if (entry.endsWith('*')) return { letters: entry.slice(0, -1), match: 'prefix' };
@@ -75,6 +81,19 @@ export function matchCues(words: readonly string[], languages: readonly Language
   return matches;
 }
 
+function hasPair(
+  matches: readonly CueMatch[],
+  [firstKind, secondKind]: readonly [CueKind, CueKind],
+): boolean {
+  const isNear = (left: CueMatch, right: CueMatch) =>
+    Math.abs(left.start - right.start) <= MAX_PAIR_DISTANCE;
+  return matches.some(
+    (first) =>
+      first.kind === firstKind &&
+      matches.some((second) => second.kind === secondKind && isNear(first, second)),
+  );
+}
+
 export function collectCueKinds(matches: readonly CueMatch[]): Set<CueKind> {
   const kinds = new Set<CueKind>();
   let negationEnd = -Infinity;
@@ -83,6 +102,9 @@ export function collectCueKinds(matches: readonly CueMatch[]): Set<CueKind> {
     if (kind === 'caveat') kinds.add('qualifier');
     if (kind === 'unconfirmed') kinds.add('uncertainty');
     if (kind !== 'risk' || start - negationEnd > NEGATION_REACH) kinds.add(kind);
+  }
+  for (const { kind, parts } of CUE_PAIRS) {
+    if (!kinds.has('negation') && hasPair(matches, parts)) kinds.add(kind);
   }
   if (kinds.has('missingOwner')) kinds.delete('owner');
   return kinds;

@@ -15,11 +15,16 @@ export const cues: CueLexicon = {
   phrases: {
     ask: `beder bedes anmod* ansøg* godkende godkendes til_godkendelse brug_for vi_mangler foreslår
       foreslås forslag anbefaler indstill* skal_beslutte ask`,
+    need: 'brug_for behøver behov kræver kræves ønsker vil_have skal_have søger',
+    consent: `godkendelse bestyrelsens_ok ok_fra ok_til et_ja samtykke fuldmagt mandat opbakning
+      beslutning`,
     decision: `vedtag* vedtog beslut* bestemt* godkendt* enige enstemmig* afvist valgt valgtes
       afgjort`,
-    risk: `risik* risici *risiko *risikoen fare trussel truer bekymr* forsink* blokeret tab tabte
-      miste* underskud* overskrid* brud retssag* tvist* svigt* problem* afvigelse* nedbrud mangel
-      ulykke* over_budget`,
+    risk: `risik* risici *risiko *risikoen fare trussel truer bekymr* forsink* blokeret tab
+      tabte miste* underskud* overskrid* brud retssag* tvist* svigt* problem* afvigelse*
+      nedbrud mangel ulykke* over_budget stram lækage*`,
+    possibility: 'kan hvis',
+    harm: 'ramme* opsige* strejke* stoppe* sagsøge koste_os',
     deadline: 'frist* *frist *fristen deadline inden senest forfald* udløber',
     before: 'før til',
     action: 'skal må vil_*e tiltag opgave* følger_op følge_op sender leverer næste_skridt todo',

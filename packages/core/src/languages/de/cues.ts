@@ -15,11 +15,17 @@ export const cues: CueLexicon = {
     ask: `bitte bitten bittet gebeten antrag* beantrag* genehmigen freigeben freigabe zustimmen
       zustimmung_erforderlich zur_genehmigung wir_brauchen benötig* brauche vorschlag schlagen_vor
       empfehle* empfiehlt entscheiden entscheidung_nötig ask`,
+    need: 'brauche brauchen braucht benötig* nötig erforderlich möchten wollen erbitten',
+    consent: `freigabe zustimmung genehmigung das_ok ein_ok ok_vom ein_ja mandat vollmacht
+      beschluss entscheidung`,
     decision: `beschluss beschlüsse beschlossen beschließt entschied* entscheidung* genehmigt
       angenommen abgelehnt einstimmig* vereinbart gewählt freigegeben`,
-    risk: `risik* *risiko *risiken gefahr* gefährd* droh* sorge bedenken verzög* verspät* verzug
-      blockiert verlust* verlier* verloren defizit* fehlbetrag überschreit* verstoß klage* strafe
-      ausfall* *ausfall problem* engpass* *engpass unfall kündig*`,
+    risk: `risik* *risiko *risiken gefahr* gefährd* droh* sorge bedenken verzög* verspät*
+      verzug blockiert verlust* verlier* verloren defizit* fehlbetrag überschreit* verstoß
+      klage* strafe ausfall* *ausfall problem* engpass* *engpass unfall kündig*
+      knapp_werden wird_knapp wird_*_*_knapp datenleck`,
+    possibility: 'könnte könnten falls dürfte',
+    harm: 'abspring* kündig* streik* stopp* klagen belasten wegfallen',
     deadline: 'frist* *frist bis spätestens fällig termin stichtag innerhalb',
     before: 'vor vor_dem',
     action: `muss müssen soll sollen wird todo to_do maßnahme* aufgabe* nächste_schritte kümmert

@@ -19,14 +19,23 @@ export const cues: CueLexicon = {
       proposes proposing recommend recommends go_ahead green_light request requested requesting
       requests_approval requests_a requests_the ask_for asks_for asks_the asks_that is_asked
       are_asked asking_for asking_the`,
+    need: `need needs needed require requires required want wants would_like would_be_good
+      looking_for asking hoping_for must_get please pls`,
+    consent: `approval* ok_on ok_for ok_from ok_to board_ok a_yes signoff consent mandate backing
+      endors* ratif* authoris* authoriz* permission a_decision a_call_on a_vote`,
     decision: `decide* decision* agreed approved resolved resolution voted adopted rejected chose
       chosen elected unanimous* signed_off`,
-    risk: `risk* threat* concern concerns concerned worried worry exposure exposed breach* blocked
-      blocker* blocking stuck delay* late slip* overdue overrun* shortfall* deficit* lawsuit*
-      litigation penalt* outage* fail* lost loss losses lose losing miss missed problem* covenant*
-      headroom vulnerab* shortage* behind_schedule behind_plan over_budget could_rise could_fall
-      could_leave may_leave might_leave run_out runs_out dispute* fraud* recall fined injur*
-      accident* resign* terminat* insolven* bankrupt* warned jeopard* danger*`,
+    risk: `risk* threat* concern concerns concerned worried worry exposure exposed breach*
+      blocked blocker* blocking stuck delay* late slip* overdue overrun* shortfall*
+      deficit* lawsuit* litigation penalt* outage* fail* lost loss losses lose losing miss
+      missed problem* covenant* headroom vulnerab* shortage* behind_schedule behind_plan
+      over_budget could_rise could_fall could_leave may_leave might_leave run_out runs_out
+      dispute* fraud* recall fined injur* accident* resign* terminat* insolven* bankrupt*
+      warned jeopard* danger* gets_tight is_tight investigating_us under_investigation
+      leak* is_leaving`,
+    possibility: 'could may might if unless likely',
+    harm: `churn go_under go_bust hit hurt sue leave cancel stop strike default collapse pull
+      pulls withdraw* cost_us walk_away`,
     deadline: `deadline* due by_end by_the_end no_later_than at_the_latest within until expir*
       cutoff`,
     before: 'by before',
@@ -89,7 +98,8 @@ export const cues: CueLexicon = {
     interrogative: `who what when where why how which should shall can could do does did is are was
       were will would has have any anyone anything`,
     clauseStart: `but and_then and_also and_we and_the and_i so also then however although whereas
-      while because anyway okay finally secondly next_thing another_thing not_only not_just`,
+      while because anyway okay finally secondly next_thing another_thing not_only not_just
+      and_uh and_um the_risk_is the_*_risk_is`,
   },
   names: {
     honorifics: 'mr mrs ms miss dr prof sir',

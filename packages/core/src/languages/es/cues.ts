@@ -13,10 +13,16 @@ export const cues: CueLexicon = {
   phrases: {
     ask: `solicit* pide pido pedimos petición aprobar apruebe autorizar autorice para_aprobación
       necesit* visto_bueno propon* propuesta* recomiend* recomend* debe_decidir ask`,
+    need: 'necesit* hace_falta requiere* queremos buscamos',
+    consent: `aprobación autorización visto_bueno el_ok consentimiento mandato respaldo
+      una_decisión`,
     decision: `decid* decisión decisiones aprobad* aprueba aprobó acord* acuerda votad* rechaz*
       unanimidad elegid*`,
     risk: `riesgo* amenaz* peligro* preocup* retras* bloque* pérdida* perdi* perder déficit
-      sobrecoste* incumpl* litigio* multa* sanción caída fallo* problema* escasez accidente*`,
+      sobrecoste* incumpl* litigio* multa* sanción caída fallo* problema* escasez
+      accidente* filtración`,
+    possibility: 'podría podrían en_caso',
+    harm: 'cancel* irse huelga* afectar* demandar* costarnos',
     deadline: 'plazo* fecha_límite antes_del a_más_tardar vence* vencimiento hasta_el para_el',
     before: 'antes_de para',
     action: `debe deben deberá hay_que tiene_que tenemos_que va_a vamos_a acción acciones tarea*

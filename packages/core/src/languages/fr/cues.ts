@@ -13,10 +13,16 @@ export const cues: CueLexicon = {
   phrases: {
     ask: `demand* sollicit* approuver valider autoriser pour_approbation besoin feu_vert propos*
       recommand* doit_décider décision_attendue invité_à ask`,
+    need: 'besoin faut nécessaire requis* souhait* voulons attendons',
+    consent: `l_accord un_accord_du approbation aval validation autorisation mandat un_oui
+      une_décision`,
     decision: `décid* décision* approuv* adopté* voté* validé* convenu rejeté* unanimité élu élue
       résolution*`,
     risk: `risqu* menac* danger* inquiét* crainte* retard* bloqu* perte* perdu* perdre déficit*
-      dépassement* litige* pénalit* panne* problème* échec* pénurie* accident* résili*`,
+      dépassement* litige* pénalit* panne* problème* échec* pénurie* accident* résili*
+      tendue fuite*`,
+    possibility: 'pourrait pourraient en_cas',
+    harm: 'résili* partir grève* peser arrêt* nous_coûter',
     deadline: 'échéance* délai* date_limite avant_le d_ici au_plus_tard jusqu_au expire*',
     before: 'avant pour_le',
     action: `doit doivent devra faut faudra va vont action actions à_faire todo prochaine_étape

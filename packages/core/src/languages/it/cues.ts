@@ -13,10 +13,15 @@ export const cues: CueLexicon = {
   phrases: {
     ask: `chied* richie* approvare autorizzare per_approvazione serve servono bisogno via_libera
       propon* proposta raccomand* deve_decidere ask`,
+    need: 'serve servono occorre bisogno necessari* vogliamo vorremmo',
+    consent: 'approvazione autorizzazione l_ok consenso mandato delibera una_decisione',
     decision: `decis* decid* deliber* approvat* approva concordat* votat* respint* unanimità
       elett*`,
-    risk: `risch* minacc* pericol* preoccup* ritard* blocc* perdit* perso perdere deficit disavanzo
-      sforament* violazion* contenzios* penal* sanzion* guast* problem* carenz* incident*`,
+    risk: `risch* minacc* pericol* preoccup* ritard* blocc* perdit* perso perdere deficit
+      disavanzo sforament* violazion* contenzios* penal* sanzion* guast* problem* carenz*
+      incident* fuga_di_dati`,
+    possibility: 'potrebbe potrebbero in_caso',
+    harm: 'disdire recedere sciopero colpire fermar* costarci',
     deadline: 'scadenz* scade entro termine al_più_tardi',
     before: 'prima_di prima_del',
     action: `deve devono dovrà dobbiamo devo bisogna occorre azione azioni da_fare todo

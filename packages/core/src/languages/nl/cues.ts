@@ -14,10 +14,15 @@ export const cues: CueLexicon = {
     ask: `vraag_aan vragen_om vraagt gevraagd verzoek* verzocht goedkeuren goed_te_keuren
       goedkeuring akkoord_nodig nodig voorstel* stelt_voor stellen_voor adviseer* aanbevel*
       moet_beslissen moet_besluiten ask`,
+    need: 'nodig vereist willen zoeken graag',
+    consent: 'goedkeuring akkoord instemming toestemming mandaat fiat een_ja een_besluit',
     decision: `besluit* besloten beslis* goedgekeurd aangenomen afgesproken afgewezen unaniem
       gekozen vastgesteld`,
     risk: `risico* *risico gevaar* dreig* bedreig* bezorgd vertra* geblokkeerd verlies verliez*
-      verloren tekort* *tekort overschrijd* schending rechtszaak boete* storing* proble* ongeval*`,
+      verloren tekort* *tekort overschrijd* schending rechtszaak boete* storing* proble*
+      ongeval* krap datalek*`,
+    possibility: 'kan kunnen zou mogelijk',
+    harm: 'opzeggen vertrekken staking* raken stilvallen',
     deadline: 'deadline* uiterlijk termijn* binnen vervalt verloopt',
     before: 'voor tegen',
     action: `moet moeten zal zullen gaat gaan actie acties actiepunt* todo volgende_stap* stuurt

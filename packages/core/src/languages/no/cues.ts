@@ -15,11 +15,16 @@ export const cues: CueLexicon = {
     ask: `ber be_om bes forespør* anmod* godkjenne godkjennes til_godkjenning trenger_godkjenning
       trenger_vedtak vi_trenger jeg_trenger søker søknad* foreslår foreslås forslag anbefaler
       innstilling må_beslutte må_vedta ask`,
+    need: 'trenger trengs behov behøver krever kreves ønsker vil_ha må_ha søker',
+    consent: `godkjenning godkjennelse styrets_ok ok_fra ok_på et_ja klarsignal samtykke fullmakt
+      mandat tilslutning vedtak beslutning`,
     decision: `vedta* vedtok beslut* bestemt* godkjent godkjente enige enstemmig* avslått valgt
       avgjort`,
-    risk: `risik* *risiko *risikoen fare trussel truer bekymr* forsink* blokkert tap tapte taper
-      miste* underskudd* overskrid* sprengt brudd søksmål tvist* svikt* problem* avvik* nedetid
-      mangel ulykke* over_budsjett`,
+    risk: `risik* *risiko *risikoen fare trussel truer bekymr* forsink* blokkert tap tapte
+      taper miste* underskudd* overskrid* sprengt brudd søksmål tvist* svikt* problem*
+      avvik* nedetid mangel ulykke* over_budsjett stram lekkasje*`,
+    possibility: 'kan hvis dersom',
+    harm: 'ramme* slutte si_opp sier_opp streik* stoppe* saksøke koste_oss',
     deadline: 'frist* *frist *fristen innen senest forfall* utløper',
     before: 'før til',
     action: 'skal må vil_*e tiltak oppgave* følger_opp følge_opp sender leverer neste_steg todo',

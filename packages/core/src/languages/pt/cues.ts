@@ -13,10 +13,15 @@ export const cues: CueLexicon = {
   phrases: {
     ask: `solicit* pede peço pedimos pedido_de aprovar aprove autorizar para_aprovação precisamos
       preciso_de propõe* propomos proposta* recomend* deve_decidir ask`,
+    need: 'precis* necessári* requer queremos buscamos',
+    consent: 'aprovação autorização aval o_ok consentimento mandato uma_decisão',
     decision: `decid* decisão decisões aprovad* aprovou acordad* deliber* votad* rejeit* unanimidade
       eleit* aceito`,
     risk: `risco* ameaç* perigo* preocup* atras* bloque* perda* perde* prejuízo* défice déficit
-      incumpr* descumpr* litígio* multa* falha* problema* escassez acidente*`,
+      incumpr* descumpr* litígio* multa* falha* problema* escassez acidente* apertado
+      vazamento*`,
+    possibility: 'poderia poderiam pode caso',
+    harm: 'cancel* sair greve* afetar processar_nos nos_custar',
     deadline: 'prazo* data_limite até o_mais_tardar vence* vencimento',
     before: 'antes_de',
     action: `deve devem deverá tem_de tem_que temos_de temos_que precisa vai vamos ação ações

@@ -6,8 +6,14 @@ type WordList = string;
 
 export interface CuePhrases {
   ask: WordList;
+  /** Near a `consent`, makes an ask: "need", "would like". */
+  need: WordList;
+  consent: WordList;
   decision: WordList;
   risk: WordList;
+  /** Near a `harm`, makes a risk: "could", "if". */
+  possibility: WordList;
+  harm: WordList;
   deadline: WordList;
   /** Makes a deadline of a date or time that follows it: "by". */
   before: WordList;

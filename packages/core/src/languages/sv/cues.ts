@@ -15,11 +15,16 @@ export const cues: CueLexicon = {
     ask: `ber begär* ombeds ansök* godkänna godkännas för_godkännande behöver_godkännande
       behöver_beslut vi_behöver jag_behöver föreslår föreslås förslag rekommenderar hemställ*
       måste_besluta ask`,
+    need: 'behöver behövs kräver krävs önskar vill_ha måste_ha söker',
+    consent: `godkännande styrelsens_ok ok_från ok_på ett_ja klartecken samtycke fullmakt mandat
+      beslut`,
     decision: `beslut* bestäm* godkänd* godkänt godkände* enades enhällig* avslog* valdes väljs
       antogs`,
     risk: `risk* *risk *risken *risker fara hot hotar oro orolig* försen* blockera* förlust*
-      förlora* tappa* underskott* överskrid* brott stämning tvist* brist* problem* avvikelse*
-      avbrott saknar olyck* reklamera* över_budget`,
+      förlora* tappa* underskott* överskrid* brott stämning tvist* brist* problem*
+      avvikelse* avbrott saknar olyck* reklamera* över_budget ansträngd läcka*`,
+    possibility: 'kan ifall',
+    harm: 'drabba* sluta säga_upp strejk* stoppa* kosta_oss',
     deadline: 'deadline senast frist* *frist inom förfall* löper_ut',
     before: 'före innan till',
     action: `ska skall måste kommer_att åtgärd* uppgift* följer_upp skickar levererar återkommer
