@@ -31,7 +31,7 @@ export async function setLifecycleState(services: TestServices, state: Lifecycle
   await advanceTime();
 }
 
-export async function pressControl(role: string, name: string | RegExp) {
+async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
   await advanceTime();
 }

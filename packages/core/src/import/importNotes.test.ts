@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ImportError, importNotesFile, importNotesText } from './importNotes';
 
 const ZOOM_TRANSCRIPT = `WEBVTT
