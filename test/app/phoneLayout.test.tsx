@@ -38,8 +38,8 @@ test('text is capped in a footer, and not in the scrolling content', async () =>
 });
 
 test('with large text and the keyboard, the toolbar leaves its room to the notes', async () => {
-  setKeyboardVisible(true);
   await launchApp();
+  setKeyboardVisible(true);
   await startDraft('typed line');
   expect(screen.queryByRole('button', { name: 'Paste' })).toBeNull();
   expect(screen.getByRole('button', { name: 'Generate' })).toBeVisible();
@@ -77,4 +77,10 @@ describe('the review', () => {
     const scrollView = screen.root.findAll(({ props }) => 'bottomOffset' in props).at(-1);
     expect(scrollView.props.bottomOffset).toBeGreaterThan(hintAndButtonHeight);
   });
+});
+
+test('Home hides New memo while the keyboard is open', async () => {
+  setKeyboardVisible(true);
+  await launchApp();
+  expect(screen.queryByRole('button', { name: 'New memo' })).toBeNull();
 });

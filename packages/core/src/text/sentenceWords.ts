@@ -18,10 +18,12 @@ function buildSentenceWords() {
   const sources = [...lexicons, SHARED_FIGURES];
   const collectList = (name: keyof FigureLexicon['sentences']) =>
     new Set(lexicons.flatMap(({ sentences }) => parseWordList(sentences[name])));
-  const figureSpellings = sources.flatMap(({ tables, lists }) => [
-    ...listSpellings(Object.values(tables)),
-    ...Object.values<string>({ ...lists }).flatMap((list) => parseWordList(list)),
-  ]);
+  // One scan, because parsing every table would delay the first memo on screen.
+  const abbreviatedSpellings = sources
+    .flatMap(({ tables, lists }) => [...Object.values(tables), ...Object.values(lists)])
+    .join(' ')
+    .split(/[ |=]/)
+    .filter((spelling) => spelling.endsWith('.'));
   const ordinalTables = lexicons
     .filter((lexicon) => lexicon.hasDotOrdinals)
     .flatMap(({ tables }) => [tables.month, tables.period]);
@@ -31,7 +33,7 @@ function buildSentenceWords() {
     ordinalLeaders: collectList('ordinalLeaders'),
     nounLeaders: collectList('nounLeaders'),
     openers: collectList('openers'),
-    figureAbbreviations: toSetWithoutDots(figureSpellings.filter((word) => word.endsWith('.'))),
+    figureAbbreviations: toSetWithoutDots(parseWordList(abbreviatedSpellings.join(' '))),
     currencies: toSetWithoutDots(listSpellings(sources.map(({ tables }) => tables.currency))),
     ordinalFollowers: toSetWithoutDots(listSpellings(ordinalTables)),
   };

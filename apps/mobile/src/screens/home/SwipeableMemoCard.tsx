@@ -1,5 +1,5 @@
 import type { Memo } from '@preread/core/records';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Button } from '@/components/common';
@@ -15,13 +15,16 @@ interface SwipeableMemoCardProps {
 export function SwipeableMemoCard({ memo, onOpen, onDelete }: SwipeableMemoCardProps) {
   const swipeable = useRef<SwipeableMethods>(null);
   // A drag also fires the card's press, which must not open the memo.
-  const [swipedMemoId, setSwipedMemoId] = useState<string | null>(null);
-  const isSwiped = swipedMemoId === memo.id;
+  const [isSwiped, setIsSwiped] = useState(false);
+  // Swipeable rebuilds its gestures when either callback changes.
+  const handleDragStart = useCallback(() => setIsSwiped(true), []);
+  const handleClose = useCallback(() => setIsSwiped(false), []);
 
-  // The timeline reuses this row for other memos.
+  // Closes an open row when the timeline reuses it for another memo.
   useEffect(() => {
-    if (swipedMemoId !== null && !isSwiped) swipeable.current?.close();
-  }, [swipedMemoId, isSwiped]);
+    const openRow = isSwiped ? swipeable.current : null;
+    return () => openRow?.close();
+  }, [isSwiped, memo.id]);
 
   function requestDelete() {
     swipeable.current?.close();
@@ -32,8 +35,8 @@ export function SwipeableMemoCard({ memo, onOpen, onDelete }: SwipeableMemoCardP
     <Swipeable
       ref={swipeable}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwipedMemoId(memo.id)}
-      onSwipeableClose={() => setSwipedMemoId(null)}
+      onSwipeableOpenStartDrag={handleDragStart}
+      onSwipeableClose={handleClose}
       renderRightActions={() => (
         <View style={styles.action}>
           {isSwiped && (

@@ -1,26 +1,32 @@
 import { inspectMemo } from '@preread/core/checks';
 import type { Memo, MemoVersion } from '@preread/core/records';
 import { useIsFocused } from '@react-navigation/native';
-import { memo as memoize, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { memo as memoize, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { ScrollScreen } from '@/components/common';
 import { StorageNotice } from '@/components/StorageNotice';
 import { useOpenMemo } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
 import { recheckVersion } from '@/stores';
+import { SPACE } from '@/theme';
 import { MemoFooter } from './actions/MemoFooter';
 import { MemoEditor } from './editing/MemoEditor';
 import { MemoReader } from './MemoReader';
 import { PAGE_GUTTER } from './page/PageCard';
 
-/** The first render shows the stored flags, so long notes do not delay the opening of the memo. */
+/** The first frame shows the stored flags, so long notes do not delay the opening of the memo. */
 function useChecks(storedVersion: MemoVersion, notes: string) {
-  const isFirstRender = useDeferredValue(false, true);
+  const [isFirstFrame, setIsFirstFrame] = useState(true);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsFirstFrame(false));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
   return useMemo(() => {
-    if (isFirstRender) return { version: storedVersion, inspection: null };
+    if (isFirstFrame) return { version: storedVersion, inspection: null };
     const version = recheckVersion(storedVersion, notes);
     return { version, inspection: inspectMemo(version, notes) };
-  }, [isFirstRender, storedVersion, notes]);
+  }, [isFirstFrame, storedVersion, notes]);
 }
 
 interface MemoViewProps {
@@ -59,8 +65,10 @@ export function MemoScreen({ route }: ScreenProps<'Memo'>) {
 
   if (visibleMemo && version) return <MemoView memo={visibleMemo} storedVersion={version} />;
   return (
-    <ScrollScreen>
+    <View style={styles.placeholder}>
       <StorageNotice />
-    </ScrollScreen>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ placeholder: { padding: SPACE.md } });
