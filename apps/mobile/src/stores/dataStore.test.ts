@@ -187,3 +187,30 @@ describe('fuzzed restore', () => {
       FUZZ_OPTIONS,
     ));
 });
+
+describe('advice made from notes that have since changed', () => {
+  let outdatedApp, editedApp;
+  beforeEach(async () => {
+    const library = buildFullLibrary();
+    outdatedApp = await launchWithLibrary(library);
+    editedApp = await launchWithLibrary(library);
+    await editedApp.library.openMemo(library.memos[0].id);
+    editedApp.library.updateNotes(library.memos[0].id, 'Revenue was actually 4.4M.');
+  });
+
+  it('does not return with an older backup', async () => {
+    await restoreBackup(editedApp, await exportBackup(outdatedApp));
+    expect(JSON.parse(await exportBackup(editedApp))).toMatchObject({
+      reviews: [],
+      questionSets: [],
+    });
+  });
+
+  it('is removed when a backup brings newer notes', async () => {
+    await restoreBackup(outdatedApp, await exportBackup(editedApp));
+    expect(JSON.parse(await exportBackup(outdatedApp))).toMatchObject({
+      reviews: [],
+      questionSets: [],
+    });
+  });
+});

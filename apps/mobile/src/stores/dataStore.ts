@@ -19,6 +19,7 @@ import {
 } from './dataMessages';
 import type { EntitlementState } from './entitlementStore';
 import type { GenerationState } from './generationState';
+import { removeVersionAdvice } from './memoChildren';
 import type { SettingsState } from './settingsStore';
 
 /** `cancelled`: the author closed the file picker, or another operation is running. */
@@ -79,7 +80,12 @@ export function createDataStore(
     await loadLibrary(tables);
     if (!database.isWritable()) return createFailure(describeRestoreRefusal('readOnly'));
 
-    const changes = mergeLibrary(getLoadedLibrary(tables), result.backup);
+    const localLibrary = getLoadedLibrary(tables);
+    const changes = mergeLibrary(localLibrary, result.backup);
+    const restoredNotesById = new Map(changes.memos.map(({ id, notes }) => [id, notes]));
+    for (const { id, notes } of localLibrary.memos) {
+      if ((restoredNotesById.get(id) ?? notes) !== notes) removeVersionAdvice(tables, id);
+    }
     putLibrary(tables, changes);
     tables.settings.setRecord(mergeSettings(settings.getState().settings, result.backup));
     if (!(await database.save())) return createFailure(DATA_MESSAGES.restoreNotSaved);

@@ -42,12 +42,25 @@ function mergeTemplates(local: Template[], restored: Template[]): Template[] {
   });
 }
 
+/** The backup's versions whose advice was made from other notes than the merge keeps. */
+function findStaleVersionIds(backup: Library, mergedMemos: Memo[]): Set<string> {
+  const mergedMemosById = indexById(mergedMemos);
+  const backupMemosById = indexById(backup.memos);
+  const staleVersions = backup.versions.filter(
+    ({ memoId }) => mergedMemosById.get(memoId)?.notes !== backupMemosById.get(memoId)?.notes,
+  );
+  return new Set(staleVersions.map(({ id }) => id));
+}
+
 /** Returns the records to add or replace. Nothing local is removed, and a tie keeps the local one. */
 export function mergeLibrary(local: Library, backup: Library): Library {
   const localMemosById = indexById(local.memos);
   const getVersionId = ({ versionId }: { versionId: string }) => versionId;
+  const memos = backup.memos.flatMap((memo) => mergeMemo(localMemosById.get(memo.id), memo) ?? []);
+  const staleVersionIds = findStaleVersionIds(backup, [...local.memos, ...memos]);
+  const isCurrent = (advice: { versionId: string }) => !staleVersionIds.has(advice.versionId);
   return {
-    memos: backup.memos.flatMap((memo) => mergeMemo(localMemosById.get(memo.id), memo) ?? []),
+    memos,
     versions: selectAbsent(local.versions, backup.versions, ({ id }) => id),
     templates: mergeTemplates(local.templates, backup.templates),
     coachQuestions: selectAbsent(
@@ -55,8 +68,12 @@ export function mergeLibrary(local: Library, backup: Library): Library {
       backup.coachQuestions,
       ({ memoId, factKey }) => `${memoId} ${factKey}`,
     ),
-    reviews: selectAbsent(local.reviews, backup.reviews, getVersionId),
-    questionSets: selectAbsent(local.questionSets, backup.questionSets, getVersionId),
+    reviews: selectAbsent(local.reviews, backup.reviews.filter(isCurrent), getVersionId),
+    questionSets: selectAbsent(
+      local.questionSets,
+      backup.questionSets.filter(isCurrent),
+      getVersionId,
+    ),
   };
 }
 
