@@ -49,7 +49,9 @@ test('a swipe deletes a memo after confirmation, without opening it', async ({ p
 
 test('unreadable storage is reported', async ({ page }) => {
   await openApp(page, { storage: 'readsFail' });
-  await expect(page.getByText(/couldn't be read/)).toBeVisible();
+  // The app lock's setting is unreadable too, so the app starts locked.
+  await clickButton(page, 'Authenticate');
+  await expect(page.getByRole('alert')).toContainText("couldn't be read");
   await auditScreen(page, 'home-unreadable');
 });
 
