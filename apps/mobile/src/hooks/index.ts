@@ -1,4 +1,5 @@
 export * from './appContext';
+export * from './useAndroidBack';
 export * from './useAnnouncement';
 export * from './useAppNavigation';
 export * from './useOpenMemo';

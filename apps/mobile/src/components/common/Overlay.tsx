@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { CONTENT_COLUMN, createThemedStyles, SPACE } from '@/theme';
 import { OverlayPortal } from './OverlayHost';
@@ -22,21 +23,14 @@ interface OverlayProps {
 export function Overlay({ title, position, onDismiss, children }: OverlayProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
   // A sheet reaches the bottom edge, and pads its own content.
   const safeAreaPadding = {
     paddingTop: insets.top + SPACE.lg,
     paddingBottom: position === 'center' ? insets.bottom + SPACE.lg : 0,
   };
   useAnnouncement(title);
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useAndroidBack(onDismiss);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <OverlayPortal>

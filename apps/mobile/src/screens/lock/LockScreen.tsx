@@ -3,21 +3,16 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Button, ScrollScreen } from '@/components/common';
 import { IconHeader } from '@/components/IconHeader';
 import { Lock } from '@/components/icons';
+import { useAndroidBack } from '@/hooks';
 import { createThemedStyles } from '@/theme';
 
 const TITLE = 'Preread is locked';
 
 export function LockScreen({ onUnlock }: { onUnlock(): void }) {
   const styles = useStyles();
-  useEffect(() => {
-    Keyboard.dismiss();
-    // Android's Back must not reach the hidden screens.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  // Back must not reach the hidden screens.
+  useAndroidBack(() => BackHandler.exitApp());
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View
