@@ -95,3 +95,10 @@ test('deleting from read-only storage is refused with the cause', async () => {
   fireEvent(screen.getByRole('button', { name: /^Lease,/ }), 'longPress');
   expect(screen.getByText(/can't be deleted while/)).toBeOnTheScreen();
 });
+
+test('no quota is shown when the count cannot be read', async () => {
+  services.keyValueStore.unreadableKeys.add('preread:usage');
+  await relaunchApp(services);
+  expect(screen.getByText(/couldn't be read/)).toBeVisible();
+  expect(screen.queryByText(/free memos left/)).toBeNull();
+});

@@ -2,6 +2,7 @@ import { FREE_MEMOS_PER_MONTH } from '@preread/core/account';
 import { AppText, Touchable } from '@/components/common';
 import { Sparkles } from '@/components/icons';
 import { useAppNavigation, useAppStore } from '@/hooks';
+import { selectIsReadOnly } from '@/stores';
 import { createThemedStyles, ICON_SIZE, RADIUS, SPACE, usePalette } from '@/theme';
 
 export function QuotaBanner() {
@@ -10,7 +11,8 @@ export function QuotaBanner() {
   const navigation = useAppNavigation();
   const isPro = useAppStore('entitlement', (state) => state.isPro);
   const remainingCount = useAppStore('quota', (state) => state.remainingCount);
-  if (isPro) return null;
+  const isCountUnknown = useAppStore('storageHealth', selectIsReadOnly);
+  if (isPro || isCountUnknown) return null;
   const message = `${remainingCount} of ${FREE_MEMOS_PER_MONTH} free memos left this month`;
   return (
     <Touchable
