@@ -21,12 +21,13 @@ interface Dependencies {
   generation: StoreApi<GenerationState>;
 }
 
-function requireVersion({
-  currentMemo,
-  ...input
-}: TaskInput): TaskInput & { currentMemo: MemoVersion } {
+function requireVersion({ currentMemo }: TaskInput): MemoVersion {
   if (!currentMemo) throw new Error('The task requires currentMemo, which a draft lacks.');
-  return { ...input, currentMemo: recheckVersion(currentMemo, input.notes) };
+  return currentMemo;
+}
+
+function recheckInput(input: TaskInput): TaskInput & { currentMemo: MemoVersion } {
+  return { ...input, currentMemo: recheckVersion(requireVersion(input), input.notes) };
 }
 
 export function createAdviceStore(
@@ -112,13 +113,13 @@ export function createAdviceStore(
       return runTask({
         memoId,
         task: 'review',
-        execute: (input) => reviewMemo(languageModel, requireVersion(input)),
+        execute: (input) => reviewMemo(languageModel, recheckInput(input)),
         saveResult(review, input) {
           reviews.putRecords([
             {
               ...review,
               id: system.generateUuid(),
-              versionId: requireVersion(input).currentMemo.id,
+              versionId: requireVersion(input).id,
             },
           ]);
         },
@@ -134,7 +135,7 @@ export function createAdviceStore(
         task: 'apply',
         execute: (input) =>
           applySuggestion(languageModel, {
-            ...requireVersion(input),
+            ...recheckInput(input),
             suggestions,
             suggestion,
             answer,
@@ -159,10 +160,10 @@ export function createAdviceStore(
         task: 'questions',
         execute(input) {
           const previousSet = selectQuestionSet(get(), input.currentMemo?.id);
-          return askToughQuestions(languageModel, requireVersion(input), previousSet?.askedKeys);
+          return askToughQuestions(languageModel, recheckInput(input), previousSet?.askedKeys);
         },
         saveResult(questionSet, input) {
-          const versionId = requireVersion(input).currentMemo.id;
+          const versionId = requireVersion(input).id;
           const id = selectQuestionSet(get(), versionId)?.id ?? system.generateUuid();
           questionSets.putRecords([{ ...questionSet, id, versionId }]);
         },
