@@ -1,10 +1,10 @@
 import type { ModelStatus } from '@preread/core/model';
+import { MODEL_UNAVAILABLE_MESSAGE } from '@preread/core/tasks';
 import { useAppStore, useServices } from '@/hooks';
 import type { System } from '@/services';
 import { Notice, type TextButtonProps } from './common';
 import { TriangleAlert } from './icons';
 
-const GATE_MESSAGE = "On-device writing isn't available on this phone or is turned off.";
 const DOWNLOAD_FAILED = "The download didn't finish. Check your connection and free space.";
 
 function getDirections(
@@ -56,7 +56,7 @@ export function ModelGate({ memoId = '' }: { memoId?: string }) {
       isAlert
       hue="orange"
       icon={TriangleAlert}
-      message={GATE_MESSAGE}
+      message={MODEL_UNAVAILABLE_MESSAGE}
       detail={detail}
       actions={actions}
     />

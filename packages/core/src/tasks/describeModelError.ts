@@ -1,7 +1,10 @@
 import { ModelError, type ModelErrorCode } from '../model';
 
+export const MODEL_UNAVAILABLE_MESSAGE =
+  "On-device writing isn't available on this phone or is turned off.";
+
 const MESSAGES: Record<ModelErrorCode, string> = {
-  unavailable: "On-device writing isn't available on this phone or is turned off.",
+  unavailable: MODEL_UNAVAILABLE_MESSAGE,
   refused:
     "The phone's safety filter declined these notes. Reword the sensitive part or try again.",
   unsupportedLanguage:

@@ -1,4 +1,4 @@
-import { getCoverage } from '../../checks/overlap';
+import { getCoverage, MIN_RESTATED_COVERAGE } from '../../checks/overlap';
 import { LANGUAGE_PACKS } from '../../languages';
 import type { CheckedMemo } from '../../records';
 import { detectFormat, type FormatKey } from '../memoFormat';
@@ -9,7 +9,6 @@ import type { Finding } from './finding';
 
 /** These ask for introductions or commitments, which have no price. */
 const FORMATS_WITHOUT_AMOUNT: readonly FormatKey[] = ['investor-memo', 'one-to-one'];
-const MIN_RESTATED_COVERAGE = 0.6;
 
 export function isInAskSection({ role }: MemoStatement): boolean {
   return role === 'ask' || role === 'recommendation';
