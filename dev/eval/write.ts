@@ -9,6 +9,7 @@ import { LANGUAGES } from '@preread/core/records';
 import { writeMemo } from '@preread/core/tasks';
 import { createWriter } from '@preread/core/writer';
 import { createEngine, recordCalls } from '../engine';
+import { formatCount } from '@preread/core/text';
 
 const USAGE = `Usage: eval write FILE [--format FORMAT] [--language LANGUAGE]
   FORMAT: ${BUILTIN_FORMAT_KEYS.join(', ')}
@@ -16,7 +17,7 @@ const USAGE = `Usage: eval write FILE [--format FORMAT] [--language LANGUAGE]
 
 const NOTES_MESSAGES = {
   tooShort: `Notes must have at least ${MIN_NOTES_CHARACTERS} non-space characters.`,
-  tooLong: `Notes must have at most ${MAX_NOTES_CHARACTERS.toLocaleString('en')} characters.`,
+  tooLong: `Notes must have at most ${formatCount(MAX_NOTES_CHARACTERS)} characters.`,
 };
 
 /** Imports and validates a file as the app does. Rejects with the message that the author sees. */

@@ -1,4 +1,5 @@
 import { MAX_BACKUP_BYTES, type Library } from '@preread/core/backup';
+import { formatQuantity } from '@preread/core/text';
 
 export const DATA_MESSAGES = {
   exported: 'Backup sent to the share sheet. Check that the file was saved, and keep it private.',
@@ -31,7 +32,7 @@ export function describeRestoredRecords({ memos, versions, templates }: Library)
   const counts = { memo: memos.length, version: versions.length, template: templates.length };
   const phrases = Object.entries(counts)
     .filter(([, count]) => count > 0)
-    .map(([noun, count]) => `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`);
+    .map(([noun, count]) => formatQuantity(count, noun));
   const lastPhrase = phrases.pop();
   if (!lastPhrase) return 'Your library already has every memo in this backup.';
   return `Restored ${phrases.length > 0 ? `${phrases.join(', ')} and ` : ''}${lastPhrase}.`;

@@ -8,6 +8,7 @@ import {
   type BuiltinFormatKey,
 } from '@preread/core/formats';
 import type { Heading, Language, Memo, MemoVersion, Template } from '@preread/core/records';
+import { collapseSpaces } from '@preread/core/text';
 
 const MAX_DRAFT_TITLE_LENGTH = 70;
 const MAX_EXCERPT_LENGTH = 180;
@@ -81,7 +82,7 @@ export function recheckVersion(version: MemoVersion, notes: string): MemoVersion
 
 /** Collapses white space, and cuts at a word boundary where there is one. */
 function truncateText(text: string, maxLength: number): string {
-  const characters = [...text.replace(/\s+/g, ' ').trim()];
+  const characters = [...collapseSpaces(text).trim()];
   if (characters.length <= maxLength) return characters.join('');
   return `${characters.slice(0, maxLength).join('').replace(/ \S*$/, '')}…`;
 }

@@ -1,7 +1,8 @@
 import { appendToNotes } from '../notes';
+import { collapseSpaces } from '../text';
 
 export function toSingleLine(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return collapseSpaces(text).trim();
 }
 
 /** Appends a "Q:" line and an "A:" line for each of `entries`. */

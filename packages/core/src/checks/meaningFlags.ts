@@ -2,7 +2,7 @@ import type { CueKind, NoteLine, NotesAnalysis } from '../notes';
 import { removeInlineMarkup } from '../notes/markup';
 import { findSpanAt } from '../notes/spans';
 import type { Flag } from '../records';
-import { foldText } from '../text';
+import { collapseSpaces, foldText } from '../text';
 import {
   findCue,
   getLineClauses,
@@ -200,7 +200,7 @@ export function findMeaningFlag(
       if (isHedgeLost(comparison) || isNegationLost(comparison)) {
         return createFlag(
           sentence,
-          FLAG_REASONS.changedMeaning(removeInlineMarkup(clause.text).replace(/\s+/g, ' ')),
+          FLAG_REASONS.changedMeaning(collapseSpaces(removeInlineMarkup(clause.text))),
         );
       }
     }

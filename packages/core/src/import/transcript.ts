@@ -1,3 +1,5 @@
+import { collapseSpaces } from '../text';
+
 const TIMESTAMP = String.raw`(?:\d{1,3}:)?\d{1,2}:\d{1,2}[.,]\d{1,3}`;
 const TIMING_LINE = new RegExp(String.raw`^\s*${TIMESTAMP}\s*-->\s*${TIMESTAMP}`);
 /** A cue number, or the UUID-based identifier that Teams writes. */
@@ -38,7 +40,7 @@ function decodeEntities(text: string): string {
 
 function removeCueMarkup(cueText: string): string {
   const plainText = cueText.replace(VOICE_TAG, ' $1: ').replace(STYLE_TAG, '');
-  return decodeEntities(plainText).replace(/\s+/g, ' ').trim();
+  return collapseSpaces(decodeEntities(plainText)).trim();
 }
 
 /** Drops the header, metadata blocks, cue identifiers and timings. */

@@ -1,5 +1,5 @@
 import type { Language } from '../records';
-import { foldText } from '../text';
+import { collapseSpaces, foldText } from '../text';
 import { findCues, type CueKind } from './cues';
 import { groupBy } from './groupBy';
 import type { Row } from './rows';
@@ -27,7 +27,7 @@ export function findTurns(rows: readonly Row[], languages: readonly Language[]):
     if (row.kind !== 'text' || !row.text.includes(':')) return [];
     const [prefix, label] = LABEL.exec(row.text) ?? [];
     if (!prefix || !label) return [];
-    return { row, speaker: label.replace(/\s+/g, ' '), contentStart: row.start + prefix.length };
+    return { row, speaker: collapseSpaces(label), contentStart: row.start + prefix.length };
   });
   const turnsBySpeaker = [...groupBy(labelledRows, ({ speaker }) => [foldText(speaker)])]
     .filter(([label]) => {

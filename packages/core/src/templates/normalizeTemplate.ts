@@ -1,4 +1,5 @@
 import type { Heading, Template } from '../records';
+import { collapseSpaces } from '../text';
 
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 
@@ -6,7 +7,7 @@ export type TemplateContent = Pick<Template, 'name' | 'headings'>;
 
 /** Returns `text` as one trimmed line, with composed accents and single spaces. */
 export function normalizeField(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+  return collapseSpaces(text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC')).trim();
 }
 
 function normalizeHeading(heading: Heading): Heading {

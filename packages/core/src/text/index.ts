@@ -1,4 +1,5 @@
+export { formatCount, formatQuantity } from './countLabels';
 export { countWords } from './countWords';
-export { foldText } from './foldText';
+export { collapseSpaces, foldText } from './foldText';
 export { splitSentences } from './splitSentences';
 export type { TextSpan } from './textSpan';

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { AppText, Button, EmptyView, ScrollScreen } from '@/components/common';
-import { formatQuantity } from '@/components/countLabels';
 import { CircleCheck, Lightbulb, ListPlus } from '@/components/icons';
 import { useAppStore, useOpenMemo, useShowToast, useStores } from '@/hooks';
 import type { ScreenProps } from '@/navigation/routes';
@@ -8,6 +7,7 @@ import { hasPendingAnswer } from '@/stores';
 import { AdviceNotices } from '../advice/AdviceNotices';
 import { AdvicePlaceholder } from '../advice/AdvicePlaceholder';
 import { useAdviceTask } from '../advice/useAdviceTask';
+import { formatQuantity } from '@preread/core/text';
 import { CoachCard } from './CoachCard';
 
 /** Typed answers are stored, but the author could take them to be in the notes already. */

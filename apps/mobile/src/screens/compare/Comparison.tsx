@@ -3,11 +3,11 @@ import type { CheckedMemo } from '@preread/core/records';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Notice } from '@/components/common';
-import { formatCount, formatQuantity } from '@/components/countLabels';
 import { Info, ShieldCheck, TriangleAlert } from '@/components/icons';
 import { RADIUS, SPACE } from '@/theme';
 import { PageCard } from '../memo/page/PageCard';
 import { preventLineBreaks } from '../memo/page/preventLineBreaks';
+import { formatCount, formatQuantity } from '@preread/core/text';
 import { ChangedText, useChangeStyles } from './ChangedText';
 
 function ComparisonNotice({ hasChanges, droppedFigures }: VersionComparison) {

@@ -1,3 +1,4 @@
+import { formatCount } from '@preread/core/text';
 import { useState } from 'react';
 import {
   AppText,
@@ -9,7 +10,6 @@ import {
   Row,
   ScrollScreen,
 } from '@/components/common';
-import { formatCount } from '@/components/countLabels';
 import {
   ArchiveRestore,
   FileText,

@@ -1,7 +1,7 @@
 import { HALVE_RATIO, MAX_WORD_COUNT, TARGET_WORD_COUNT } from '@preread/core/formats';
 import type { MemoVersion } from '@preread/core/records';
+import { formatQuantity } from '@preread/core/text';
 import { Notice } from '@/components/common';
-import { formatQuantity } from '@/components/countLabels';
 import { Info, TriangleAlert } from '@/components/icons';
 import { useAppStore } from '@/hooks';
 import { selectVersions } from '@/stores';

@@ -1,5 +1,5 @@
 import type { MemoVersion, VersionSource } from '@preread/core/records';
-import { formatQuantity } from '@/components/countLabels';
+import { formatQuantity } from '@preread/core/text';
 import { formatDay, formatTime } from '@/components/dateLabels';
 
 export const SOURCE_LABELS: Record<VersionSource, string> = {

@@ -1,7 +1,7 @@
 import { MAX_NOTES_CHARACTERS, MIN_NOTES_CHARACTERS, validateNotes } from '@preread/core/notes';
+import { formatCount } from '@preread/core/text';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button } from '@/components/common';
-import { formatCount } from '@/components/countLabels';
 import { Sparkles } from '@/components/icons';
 import { useAnnouncement, useAppNavigation, useAppStore, useOutcomeHandler } from '@/hooks';
 import { selectCanUseModel } from '@/stores';

@@ -2,11 +2,11 @@ import type { RefinementTask } from '@preread/core/model';
 import type { MemoVersion } from '@preread/core/records';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Pill } from '@/components/common';
-import { formatQuantity } from '@/components/countLabels';
 import { useOutcomeHandler, useShowToast, useStores } from '@/hooks';
 import { selectCurrentVersion } from '@/stores';
 import { SPACE } from '@/theme';
 import { hasSameText } from '../memoContent';
+import { formatQuantity } from '@preread/core/text';
 import { SOURCE_LABELS } from '../versionLabels';
 
 const REFINEMENTS: readonly { task: RefinementTask; label: string }[] = [

@@ -1,10 +1,10 @@
 import type { MemoInspection } from '@preread/core/checks';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Touchable } from '@/components/common';
-import { formatQuantity } from '@/components/countLabels';
 import { ChevronRight, ShieldCheck, TriangleAlert } from '@/components/icons';
 import { ICON_SIZE, RADIUS, SPACE, usePalette } from '@/theme';
 import { preventLineBreaks } from '../page/preventLineBreaks';
+import { formatQuantity } from '@preread/core/text';
 
 const SOURCE_HINT = 'Tap a sentence for its source';
 

@@ -1,8 +1,8 @@
 import type { Memo, MemoVersion } from '@preread/core/records';
+import { formatQuantity } from '@preread/core/text';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, OptionSheet, Tag, Touchable } from '@/components/common';
-import { formatQuantity } from '@/components/countLabels';
 import { getFormatAppearance } from '@/components/formatAppearance';
 import { ChevronDown } from '@/components/icons';
 import { useAppStore } from '@/hooks';

@@ -1,7 +1,7 @@
 import type { ImportedNotes } from '@preread/core/import';
 import { MAX_NOTES_CHARACTERS } from '@preread/core/notes';
+import { formatCount, formatQuantity } from '@preread/core/text';
 import { AppText, Button, Card, Notice, Sheet } from '@/components/common';
-import { formatCount, formatQuantity } from '@/components/countLabels';
 import { CircleAlert, CircleCheck, TriangleAlert } from '@/components/icons';
 import type { ImportResult } from './pickNotesFile';
 

@@ -1,6 +1,6 @@
 import { type ImportedNotes, ImportError, importNotesFile } from '@preread/core/import';
 import { MAX_NOTES_CHARACTERS } from '@preread/core/notes';
-import { formatCount } from '@/components/countLabels';
+import { formatCount } from '@preread/core/text';
 import type { Files } from '@/services';
 
 /** Text over the notes limit is imported for trimming, up to what a phone's editor can handle. */
